@@ -1,0 +1,47 @@
+import { littleEndian } from "../../utils/hex.js";
+
+export const PGN = {
+	ack: 59392,
+	request: 59904,
+	transferData: 60160,
+	transferControl: 60416,
+	addressClaim: 60928,
+	dm1: 65226,
+	dm2: 65227,
+	dm3: 65228,
+	dm11: 65235,
+	software: 65242,
+	component: 65259,
+	vin: 65260,
+};
+
+export const EVERYONE = 255;
+export const NO_ADDRESS = 254;
+export const TOOL_ADDRESSES = [249, 250];
+
+// A PDU1 message carries a destination where a PDU2 message carries the PGN's low byte.
+const isAddressed = (id) => ((id >> 16) & 255) < 240;
+
+export const pgnOf = (id) => (id >> 8) & (isAddressed(id) ? 0x3ff00 : 0x3ffff);
+export const sourceOf = (id) => id & 255;
+export const destinationOf = (id) => (isAddressed(id) ? (id >> 8) & 255 : EVERYONE);
+
+/** The three-byte PGN that starts at `data[at]`. */
+export const pgnAt = (data, at) => data[at] | (data[at + 1] << 8) | (data[at + 2] << 16);
+
+export const buildFrame = ({ pgn, source, destination = EVERYONE, priority = 6, data }) => ({
+	id: (priority << 26) | (pgn << 8) | (isAddressed(pgn << 8) ? destination << 8 : 0) | source,
+	data,
+});
+
+export const requestFrame = (wanted, source, destination) =>
+	buildFrame({ pgn: PGN.request, source, destination, data: littleEndian(wanted, 3) });
+
+const VERDICTS = ["accepted", "refused", "refused", "busy"];
+
+/** @returns {?{ pgn: number, verdict: "accepted" | "refused" | "busy" }} */
+export const readAck = (data) =>
+	data.length === 8 && data[0] < VERDICTS.length ? { pgn: pgnAt(data, 5), verdict: VERDICTS[data[0]] } : null;
+
+/** A NAME for an off-board tool (function 129) of no maker, able to pick another address. */
+export const toolName = (identity) => [...littleEndian(identity % 2 ** 21, 3), 0, 0, 129, 0, 0x80];
