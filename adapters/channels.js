@@ -1,0 +1,16 @@
+/**
+ * @typedef {"CAN1" | "CAN2" | "CAN3" | "J1708"} ChannelName
+ * @typedef {{ id?: number, data: number[] }} Frame a 29-bit CAN frame, or a J1708 message from its MID on, without
+ *   `id` or checksum
+ * @typedef {{ id: number, mask: number }} Filter passes the CAN ids that equal `id` in the bits of `mask`
+ * @typedef {{ bitRate: number, listenOnly: boolean, filter: Filter }} ChannelSettings
+ */
+
+export const CAN_CHANNELS = ["CAN1", "CAN2", "CAN3"];
+export const CHANNELS = [...CAN_CHANNELS, "J1708"];
+
+export const LARGEST_ID = 0x1fffffff;
+
+export const PASS_ALL = { id: 0, mask: 0 };
+
+export const passes = (filter, id) => ((id ^ filter.id) & filter.mask) === 0;
