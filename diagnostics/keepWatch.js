@@ -1,0 +1,50 @@
+import { PASS_ALL } from "../adapters/channels.js";
+import { PGN } from "../protocols/j1939/frames.js";
+import { answeredSince } from "./listen/knowledge.js";
+import { USUAL } from "./talk/filters.js";
+
+const IDLE_MS = 100;
+const CODES_GAP_MS = 3000;
+const SILENCE_MS = 5000;
+
+/**
+ * Between the user's jobs, keeps a channel's codes current and its live values coming, until the channel stops.
+ * `wishes()` gives `{ paused, live }`, where `live` is `{ pollMs, pinned }` or null.
+ */
+export const keepWatch = async (talker, visits, wishes) => {
+	const { channel, requests } = talker;
+	const { bus, clock } = channel;
+	let modulesRead = bus.modules.length;
+	let askedAt = clock.now();
+
+	// Modules that send DM1 only on request, a broken DM1 and a filter that hides DM1 all call for asking.
+	const askForCodes = async (live) => {
+		const since = clock.now() - CODES_GAP_MS;
+		if (!requests || askedAt > since) return;
+		const passAll = live && visits.hearsAll();
+		const blind = !passAll && (live || channel.overruns(USUAL));
+		const overdue = (module) =>
+			(module.read.active === "answered" || module.brokenAt.has(PGN.dm1)) &&
+			!answeredSince(module, PGN.dm1, since);
+		if (!blind && !bus.modules.some(overdue)) return;
+		await (passAll ? requests.exchange(PGN.dm1, null, PASS_ALL) : requests.ask(PGN.dm1, null));
+		askedAt = clock.now();
+	};
+
+	const turn = async () => {
+		const { paused, live } = wishes();
+		if (paused) return false;
+		// The key is off, or the adapter has lost its settings. Either way, listen before talking again.
+		if (clock.now() - bus.heardAt > SILENCE_MS) return channel.hears();
+		const newcomers = bus.modules.slice(modulesRead);
+		modulesRead += newcomers.length;
+		if (newcomers.length) await talker.readAll(-Infinity, newcomers);
+		await askForCodes(live);
+		if (live) return visits.step(live);
+		await talker.rest();
+		await requests?.holdAddress();
+		return false;
+	};
+
+	for (;;) if (!(await channel.job(turn))) await channel.pause(IDLE_MS);
+};

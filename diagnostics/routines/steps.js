@@ -1,0 +1,106 @@
+import { parameterById } from "../../catalog/parameters.js";
+import { Problem } from "../../utils/problem.js";
+import { measureMotion } from "../motion.js";
+import { fromModule, onlyPgn } from "../talk/filters.js";
+import { readingOf } from "../values.js";
+import { frameText, isReply, pgnOfText, stepFrame } from "./messages.js";
+
+const checkParked = async (_step, { talkers, note }) => {
+	const { speedKmh } = await measureMotion(talkers);
+	if (speedKmh === null)
+		throw new Problem("refused", "Road speed could not be measured, so nothing was sent.");
+	note({ paramId: "spn84", value: speedKmh, state: "ok" });
+	if (speedKmh > 0) throw new Problem("refused", "The truck is moving, so nothing was sent.");
+};
+
+const readCodes = async (_step, { talkers, engine, clock, note }) => {
+	const since = clock.now();
+	await Promise.all(talkers.map((talker) => talker.channel.job(() => talker.readCodes(since))));
+	if (engine.wholeListAt.active < since) throw new Problem("timeout", "The engine did not send its codes.");
+	const active = [...engine.codes.values()].filter(({ listed }) => listed.active).map(({ id }) => id);
+	note({ text: `Active in the engine: ${active.join(", ") || "none"}` });
+};
+
+const showValues = ({ show, timeoutMs }, { talker, engine, clock, note, waitFor }) =>
+	talker.channel.job(async () => {
+		const since = clock.now();
+		for (const parameter of show.map(parameterById)) {
+			const fresh = () => readingOf(engine, parameter)?.at >= since;
+			if (!fresh() && !parameter.periodMs) await talker.requestValue(parameter.pgn);
+			else if (!fresh()) {
+				await talker.channel.tune(onlyPgn(parameter.pgn));
+				await waitFor(fresh, timeoutMs);
+			}
+			const { value, state } = fresh()
+				? readingOf(engine, parameter)
+				: { value: null, state: "not available" };
+			note({ paramId: parameter.id, value, state });
+		}
+	});
+
+/** The texts of those two-bit flags, placed as "byte.bit", that are set in a message. */
+const setFlags = (flags, data) =>
+	Object.entries(flags)
+		.filter(([place]) => {
+			const [byte, bit] = place.split(".");
+			return ((data[byte - 1] >> (bit - 1)) & 3) === 1;
+		})
+		.map(([, text]) => text);
+
+/** Sends a message, perhaps again and again, and waits for a reply or a value. Each part may be left out. */
+const converse = (step, { talker, engine, clock, transport, note, waitFor, onSend }) => {
+	const { send, expect, until, refusals = {}, reasons, repeatMs = Infinity, timeoutMs } = step;
+	const { channel } = talker;
+	const parameter = until && parameterById(until.parameter);
+	let sent, since;
+	let replied = false;
+	let refusal = null;
+
+	const takeFrame = (name, frame) => {
+		if (name !== channel.name || !sent || replied || refusal) return;
+		refusal = Object.entries(refusals).find(([pattern]) => isReply(pattern, frame, sent))?.[1] ?? null;
+		replied = !refusal && Boolean(expect) && isReply(expect, frame, sent);
+		if (refusal || replied) note({ text: `Received ${frameText(frame)}` });
+	};
+
+	const freshReading = () =>
+		readingOf(engine, parameter)?.at >= since ? readingOf(engine, parameter) : null;
+	const reached = ({ state, value }) => state === "ok" && value >= until.min && value <= until.max;
+	const isOver = () =>
+		refusal || ((!expect || replied) && (!until || (freshReading() && reached(freshReading()))));
+
+	const timeoutReason = () => {
+		const given = reasons && freshReading() ? setFlags(reasons, engine.values.get(parameter.pgn).data) : [];
+		const reason = step.failure ?? `The engine did not answer within ${timeoutMs / 1000} s.`;
+		return reasons
+			? `${reason} ${given.length ? `It says: ${given.join("; ")}.` : "It gave no reason."}`
+			: reason;
+	};
+
+	const talk = async () => {
+		const source = await talker.requests.holdAddress();
+		if (expect || until)
+			await channel.tune(expect ? fromModule(pgnOfText(expect), engine.address) : onlyPgn(parameter.pgn));
+		since = clock.now();
+		const deadline = since + timeoutMs;
+		do {
+			if (send) {
+				onSend();
+				sent = stepFrame(step, source, engine.address);
+				note({ text: `Sent ${frameText(sent)}` });
+				await channel.send(sent);
+			}
+		} while (!(await waitFor(isOver, Math.min(repeatMs, deadline - clock.now()))) && clock.now() < deadline);
+		if (until && freshReading())
+			note({ paramId: parameter.id, value: freshReading().value, state: freshReading().state });
+		if (refusal) throw new Problem("refused", refusal);
+		if (!isOver()) throw new Problem("timeout", timeoutReason());
+	};
+
+	const stopHearing = transport.onFrame(takeFrame);
+	return channel.job(talk, (frame) => frame === sent).finally(stopHearing);
+};
+
+/** Carries out one step of a routine. Rejects with the reason if it fails. */
+export const performStep = (step, context) =>
+	(step.parked ? checkParked : step.readCodes ? readCodes : step.show ? showValues : converse)(step, context);

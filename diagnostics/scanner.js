@@ -1,0 +1,180 @@
+import { createNanoEvents } from "nanoevents";
+import { waitUntil } from "../utils/clock.js";
+import { ignoreLinkLoss, linkLost, Problem } from "../utils/problem.js";
+import { checkStandstill, clearAllCodes } from "./clear.js";
+import { startCrew } from "./crew.js";
+import { NO_NETWORK } from "./detect.js";
+import { createListener } from "./listen/listener.js";
+import { buildRecord } from "./record.js";
+import { startRun } from "./routines/run.js";
+import { allReadings, bestReadings } from "./values.js";
+
+const PUBLISH_MS = 50;
+// It keeps a session's stored row well under Android's 2 MB.
+const MOST_SNAPSHOTS = 100;
+
+/**
+ * @typedef {object} ScannerStatus
+ * @property {Record<string, import("./detect.js").ChannelProgress>} channels
+ * @property {boolean} detecting
+ * @property {?{ kind: "read" | "check" | "clear" | "routine", phase?: string, since: number }} activity
+ */
+
+/**
+ * One diagnostic session with one truck, over any `AdapterTransport`. It outlives a reconnect.
+ * `save(record)` must have stored the record when it resolves; nothing is cleared until it has.
+ */
+export const createScanner = ({ transport, clock, save }) => {
+	const events = createNanoEvents();
+	const log = { clears: [], snapshots: [], runs: [] };
+	const knownRates = {};
+	let status = { channels: {}, detecting: false, activity: null };
+	let crew = null;
+	let live = null;
+	let run = null;
+	let awaitingLink = false;
+	let publishTimer = null;
+	let published = "";
+
+	const record = () => buildRecord(listener, log);
+
+	const publish = () => {
+		clock.clearTimeout(publishTimer);
+		publishTimer = null;
+		const next = record();
+		// Most messages repeat what is known, and must not each cost a write.
+		const text = JSON.stringify(next);
+		if (text !== published) events.emit("record", next);
+		published = text;
+	};
+
+	const publishSoon = () => {
+		if (events.events.record?.length) publishTimer ??= clock.setTimeout(publish, PUBLISH_MS);
+	};
+
+	const setStatus = (change) => {
+		publish();
+		events.emit("status", (status = { ...status, ...change }));
+	};
+
+	const listener = createListener(clock.now, publishSoon);
+
+	const onProgress = (name, progress) => {
+		if (progress.state === "reading") knownRates[name] = progress.bitRate;
+		const merged = progress.state === "present" ? { ...status.channels[name], ...progress } : progress;
+		setStatus({ channels: { ...status.channels, [name]: merged } });
+	};
+
+	const dismissCrew = () => {
+		crew?.stop();
+		crew = null;
+		setStatus({ detecting: false });
+	};
+
+	const detect = async () => {
+		crew?.stop();
+		const wishes = () => ({ paused: status.activity !== null, live });
+		const own = (crew = startCrew({ transport, clock, listener, knownRates, wishes, onProgress }));
+		setStatus({ detecting: true });
+		await own.ready;
+		if (crew === own) setStatus({ detecting: false });
+	};
+
+	const stopHearing = transport.onFrame(listener.take, listener.gap);
+	const stopFollowing = transport.onState(({ status: link }) => {
+		const resume = awaitingLink && link === "connected";
+		awaitingLink = link === "reconnecting" && (awaitingLink || crew !== null);
+		if (resume) detect();
+		else if (crew && link !== "connected") dismissCrew();
+	});
+
+	/** The channels with traffic, once detection and the first read are over. */
+	const readyTalkers = async () => {
+		await crew?.ready;
+		if (!crew) throw linkLost();
+		if (!crew.talkers().length) throw new Problem("noNetwork", NO_NETWORK);
+		return crew.talkers();
+	};
+
+	/** Runs one of the user's jobs. They take turns, and live polling pauses meanwhile. */
+	const act = async (kind, work) => {
+		if (status.activity) throw new Problem("busy", "Wait for the job in progress to end.");
+		const onPhase = (phase) => setStatus({ activity: { kind, phase, since: clock.now() } });
+		onPhase("checking");
+		try {
+			const talkers = await readyTalkers();
+			return await work({ talkers, clock, clears: log.clears, save: () => save(record()), onPhase });
+		} finally {
+			setStatus({ activity: null });
+		}
+	};
+
+	const readings = () =>
+		bestReadings(listener.modules(), clock.now(), (reading) => crew?.visitGapMs(reading) ?? 0);
+
+	return {
+		/** Listens for the truck's networks and reads those that it finds. It may be called again. */
+		detect,
+		record,
+		status: () => status,
+		onRecord: (callback) => events.on("record", callback),
+		onStatus: (callback) => events.on("status", callback),
+		readAgain: () =>
+			act("read", ({ talkers }) =>
+				Promise.all(talkers.map((talker) => talker.channel.job(() => talker.readAll(clock.now())))),
+			),
+		/** What a clear's confirmation must say. Rejects if the truck is moving. */
+		checkBeforeClear: () => act("check", ({ talkers }) => checkStandstill(talkers)),
+		clear: () => act("clear", clearAllCodes),
+		/** Keeps values coming for `{ pollMs, pinned }`, until it is called with null. */
+		watchValues: (wishes) => {
+			live = wishes;
+		},
+		readings,
+		readingsByModule: () => allReadings(listener.modules()),
+		takeSnapshot: () => {
+			if (log.snapshots.length >= MOST_SNAPSHOTS)
+				throw new Problem(
+					"limit",
+					`A session holds at most ${MOST_SNAPSHOTS} snapshots. Start a new session for more.`,
+				);
+			const values = readings().map(({ parameter: { id, unit }, value, state, stale }) => ({
+				paramId: id,
+				value,
+				unit,
+				state,
+				stale,
+			}));
+			log.snapshots.push({ takenAt: clock.now(), values });
+			publish();
+		},
+		/** `choice` is `{ routineId, ticked, vehicleEngine }`. Resolves when the run has ended, however it did. */
+		runRoutine: (choice) =>
+			act("routine", (context) => {
+				const index = log.runs.length;
+				run = startRun(choice, {
+					...context,
+					record,
+					transport,
+					talkersAfterReconnect: () => waitUntil(clock, () => !awaitingLink).then(readyTalkers),
+					onRun: (serviceRun) => {
+						log.runs[index] = serviceRun;
+						publish();
+					},
+				});
+				return run.ended;
+			}),
+		abortRoutine: () => run?.abort(),
+		/** Ends the session and takes the adapter off the bus. The link stays up. */
+		close: async () => {
+			awaitingLink = false;
+			run?.abort();
+			await run?.ended;
+			stopFollowing();
+			stopHearing();
+			dismissCrew();
+			const open = Object.entries(transport.channelStates()).filter(([, { bitRate }]) => bitRate);
+			await Promise.all(open.map(([name]) => transport.configure(name, null).catch(ignoreLinkLoss)));
+		},
+	};
+};

@@ -1,0 +1,23 @@
+/** Codes, identities, address claims, acknowledgements and transfers. It hides road and engine speed. */
+export const USUAL = { id: 0x00e8c800, mask: 0x03e8c800 };
+
+/** Only address claims, acknowledgements and transfers, to everyone or to a tool. */
+export const TRANSFERS = { id: 0x00e8f800, mask: 0x03f8f800 };
+
+const made = new Map();
+
+// Equal filters are one object, so that "no change" is an identity test.
+const filterOf = (id, mask) => {
+	const key = `${id & mask} ${mask}`;
+	if (!made.has(key)) made.set(key, { id: id & mask, mask });
+	return made.get(key);
+};
+
+/** One broadcast PGN. */
+export const onlyPgn = (pgn) => filterOf(pgn << 8, 0x03ffff00);
+
+/** The block of 32 broadcast PGNs that holds this one. */
+export const pgnBlock = (pgn) => filterOf(pgn << 8, 0x03ffe000);
+
+/** One module's messages that share a PGN's upper bytes, to any destination. */
+export const fromModule = (pgn, address) => filterOf((pgn << 8) | address, 0x03ff00ff);

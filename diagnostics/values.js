@@ -1,0 +1,50 @@
+import { familyOf } from "../catalog/names.js";
+import { carrierOf, CARRIERS, PARAMETERS } from "../catalog/parameters.js";
+import { decodeValue } from "../protocols/values.js";
+
+const LEAST_PATIENCE_MS = 3000;
+const STATE_RANKS = { ok: 0, error: 2, "not available": 4 };
+
+/**
+ * @typedef {object} Reading
+ * @property {import("../catalog/parameters.js").Parameter} parameter
+ * @property {{ protocol: string, address: number }} module
+ * @property {?number} value in the catalogue's unit; null unless `state` is "ok"
+ * @property {"ok" | "error" | "not available"} state
+ * @property {number} at
+ * @property {boolean} [stale]
+ */
+
+/** @returns {?Reading} */
+export const readingOf = (module, parameter) => {
+	const kept = familyOf(module.protocol) === parameter.protocol && module.values.get(carrierOf(parameter));
+	if (!kept) return null;
+	const { protocol, address } = module;
+	return { parameter, module: { protocol, address }, ...decodeValue(parameter, kept.data), at: kept.at };
+};
+
+/** Each module's latest values. @returns {Reading[]} */
+export const allReadings = (modules) =>
+	modules.flatMap((module) =>
+		[...module.values.keys()]
+			.flatMap((carrier) => CARRIERS[familyOf(module.protocol)].get(carrier))
+			.map((parameter) => readingOf(module, parameter)),
+	);
+
+/**
+ * One reading for each parameter that the truck sends: a real value before a flag, a fresh one before a stale one, and
+ * else the first module's. `visitGapMs(reading)` is how long the app itself looks away from that value.
+ * @returns {Reading[]}
+ */
+export const bestReadings = (modules, now, visitGapMs) => {
+	const best = new Map();
+	const rank = ({ state, stale }) => STATE_RANKS[state] + (stale ? 1 : 0);
+	for (const reading of allReadings(modules)) {
+		const patienceMs =
+			Math.max(LEAST_PATIENCE_MS, 3 * reading.parameter.periodMs) + 1.5 * visitGapMs(reading);
+		reading.stale = now - reading.at > patienceMs;
+		if (!best.has(reading.parameter) || rank(reading) < rank(best.get(reading.parameter)))
+			best.set(reading.parameter, reading);
+	}
+	return PARAMETERS.map((parameter) => best.get(parameter)).filter(Boolean);
+};
