@@ -1,0 +1,72 @@
+import { writeFile } from "node:fs/promises";
+import { createTransport } from "../../adapters/transport.js";
+import { NO_NETWORK } from "../../diagnostics/detect.js";
+import { createScanner } from "../../diagnostics/scanner.js";
+import { waitUntil } from "../../utils/clock.js";
+import { Problem } from "../../utils/problem.js";
+import { scanResult, scanTable } from "./output.js";
+import { openSource } from "./sources.js";
+
+const writeReport = async (path, session) => {
+	const { buildReport, SECTION_NAMES } = await import("../../report/report.js");
+	const vehicle = { label: session.vin ?? "Unnamed truck" };
+	const html = buildReport({
+		session,
+		vehicle,
+		sections: Object.keys(SECTION_NAMES),
+		units: "metric",
+		createdAt: Date.now(),
+	});
+	await writeFile(path, html).catch((error) => {
+		throw new Problem("notSaved", `Could not write the report. ${error.message}`);
+	});
+};
+
+const scan = async (options, { id, clock, connector, play }) => {
+	const transport = createTransport(connector, clock);
+	let link, startedAt;
+	transport.onState((state) => (link = state));
+	const checkLink = () => {
+		if (link.problem) throw new Problem(link.problem.kind, link.problem.message);
+	};
+
+	const save = async (record) =>
+		options.report && writeReport(options.report, { ...record, startedAt, demo: options.demo });
+	const scanner = createScanner({ transport, clock, save });
+
+	const read = async () => {
+		await transport.connect(id);
+		checkLink();
+		await (play ?? scanner.detect)();
+		await waitUntil(clock, () => link.status !== "reconnecting" && !scanner.status().detecting);
+		startedAt = clock.now();
+		checkLink();
+		if (!scanner.record().protocols.length) throw new Problem("noNetwork", NO_NETWORK);
+		for (const { problem } of Object.values(scanner.status().channels)) if (problem) console.error(problem);
+	};
+
+	const deliver = async () => {
+		const result = scanResult(scanner.record(), scanner.readingsByModule(), options);
+		console.log(options.json ? JSON.stringify(result, null, "\t") : scanTable(result));
+		await save(scanner.record());
+	};
+
+	try {
+		await read();
+		if (options.clear)
+			await scanner.clear().catch(async (error) => {
+				// Once a clear has gone out, this may be the only copy of the codes.
+				if (scanner.record().clears.length) await deliver();
+				throw error;
+			});
+		await deliver();
+	} finally {
+		await transport.disconnect();
+	}
+};
+
+export const runScan = async (options) => {
+	const source = await openSource(options);
+	const scanning = scan(options, source);
+	await (source.drive?.(scanning) ?? scanning);
+};
