@@ -2,9 +2,11 @@ import pLimit from "p-limit";
 import { PASS_ALL } from "../../adapters/channels.js";
 import { waitUntil } from "../../utils/clock.js";
 import { ignoreLinkLoss, linkLost } from "../../utils/problem.js";
+import { EVERYDAY } from "./filters.js";
 import { mayLeave } from "./gate.js";
 
 const LISTEN_MS = 2000;
+const NARROW_LISTEN_MS = 150;
 
 /**
  * Owns one channel for one connection: its sending gate, its queue of jobs and its filter.
@@ -65,13 +67,20 @@ export const createChannel = ({ name, bus, transport, clock }) => {
 			tuned = false;
 			// Closing first keeps a late frame from the rate before from vouching for this one.
 			if (before.bitRate) await transport.configure(name, null);
-			checkLink();
-			filter = PASS_ALL;
 			const framesBefore = bus.frames;
-			await transport.configure(name, { bitRate, listenOnly: true, filter });
-			const heard = await waitFor(() => bus.frames > framesBefore, LISTEN_MS);
-			if (heard) provenRate = bitRate;
-			return heard;
+			const listen = (next) => {
+				checkLink();
+				filter = next;
+				return transport.configure(name, { bitRate, listenOnly: true, filter });
+			};
+			const heard = () => bus.frames > framesBefore;
+			// Most trucks are heard at once through a narrow filter, which spares a slow link a second of backlog.
+			await listen(EVERYDAY);
+			const deadline = clock.now() + LISTEN_MS;
+			if (!(await waitFor(heard, NARROW_LISTEN_MS))) await listen(PASS_ALL);
+			if (!(await waitFor(heard, deadline - clock.now()))) return false;
+			provenRate = bitRate;
+			return true;
 		},
 		/** Joins the bus behind a filter. */
 		tune: async (next) => {

@@ -4,6 +4,9 @@ export const USUAL = { id: 0x00e8c800, mask: 0x03e8c800 };
 /** Only address claims, acknowledgements and transfers, to everyone or to a tool. */
 export const TRANSFERS = { id: 0x00e8f800, mask: 0x03f8f800 };
 
+/** PGNs 65216 to 65279: codes, road speed and temperatures, which nearly every truck sends. */
+export const EVERYDAY = { id: 0x00fec000, mask: 0x03ffc000 };
+
 const made = new Map();
 
 // Equal filters are one object, so that "no change" is an identity test.
