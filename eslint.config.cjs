@@ -16,6 +16,7 @@ const layerRules = LAYERS.map((folder, index) => ({
 			{
 				patterns: [
 					{
+						caseSensitive: true,
 						regex: `^(\\.\\./)+(${["App", "tools", "testing", "e2e", ...LAYERS.slice(0, index)].join("|")})\\b`,
 						message: "A folder imports only from those below it (docs/architecture.md).",
 					},

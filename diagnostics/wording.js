@@ -3,6 +3,8 @@ import { formatQuantity } from "../utils/units.js";
 
 // The words that the screens, the report and `scan` share.
 
+export const NOT_ON_ADAPTER = "Not on this adapter";
+export const ABORT_WARNING = "The routine may be half done. Re-check the vehicle before it is driven.";
 export const RUN_STATES = { running: "Running", success: "Success", failed: "Failed", aborted: "Aborted" };
 const LAMP_NAMES = {
 	redStop: "Red stop",
@@ -63,3 +65,17 @@ export const valueText = ({ paramId, value, state }, units) => {
 
 export const logLineText = (line, units) =>
 	line.heading ?? line.text ?? `${parameterById(line.paramId).name}: ${valueText(line, units)}`;
+
+/** A sentence for each module that had codes when a clear began. */
+export const clearSentences = (clear, modules) =>
+	clear.modules
+		.filter(({ codes }) => codes.length)
+		.map((part) => clearSentence(modules.find(({ id }) => id === part.id).name, part));
+
+export const snapshotFacts = ({ values }, units) =>
+	values.map((each) => [
+		parameterById(each.paramId).name,
+		valueText(each, units) + (each.stale ? " (stale)" : ""),
+	]);
+
+export const bitRateText = (bitRate) => `${bitRate / 1000} kbit/s`;

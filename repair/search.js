@@ -1,6 +1,8 @@
 import { brandOf } from "../catalog/brands.js";
 import { belongsToEngine, codeLabel, isEngine, isMakerSpecific } from "../catalog/names.js";
 
+const SEARCH = "https://duckduckgo.com/";
+const LIGHT_SEARCH = "https://lite.duckduckgo.com/lite/";
 // US English, safe search on, and results in the same window.
 const OPTIONS = "kl=us-en&kp=1&kn=-1";
 
@@ -17,7 +19,7 @@ const brandFor = (module, modules, vehicle) => {
 /**
  * The web search for a code. It is built from whole numbers, listed brands and a module's short make code alone.
  * `pickedBrand` is the user's choice, for when `needsBrand` says that the code means nothing without one.
- * @returns {{ words: string, url: string, liteUrl: string, needsBrand: boolean }}
+ * @returns {{ words: string, url: string, needsBrand: boolean }}
  */
 export const repairSearch = ({ code, module, modules, vehicle, pickedBrand }) => {
 	const brand = brandFor(module, modules, vehicle);
@@ -28,11 +30,10 @@ export const repairSearch = ({ code, module, modules, vehicle, pickedBrand }) =>
 	]
 		.filter(Boolean)
 		.join(" ");
-	const query = `?q=${encodeURIComponent(words).replaceAll("%20", "+")}&${OPTIONS}`;
-	return {
-		words,
-		url: `https://duckduckgo.com/${query}`,
-		liteUrl: `https://lite.duckduckgo.com/lite/${query}`,
-		needsBrand: !brand && isMakerSpecific(code),
-	};
+	const url = `${SEARCH}?q=${encodeURIComponent(words).replaceAll("%20", "+")}&${OPTIONS}`;
+	return { words, url, needsBrand: !brand && isMakerSpecific(code) };
 };
+
+/** The same search on the script-free page, which loads on a poor signal. Null for any other address. */
+export const lightSearchOf = (url) =>
+	url.startsWith(`${SEARCH}?`) ? url.replace(SEARCH, LIGHT_SEARCH) : null;

@@ -1,6 +1,5 @@
 import { modulePlace } from "../catalog/names.js";
-import { parameterById } from "../catalog/parameters.js";
-import { componentFacts, logLineText, RUN_STATES, valueText } from "../diagnostics/wording.js";
+import { componentFacts, logLineText, RUN_STATES, snapshotFacts } from "../diagnostics/wording.js";
 import { formatMomentWithZone, formatTime } from "../utils/dates.js";
 import { formatQuantity } from "../utils/units.js";
 import { codesSections } from "./codes.js";
@@ -15,13 +14,8 @@ export const SECTION_NAMES = {
 	notes: "Notes",
 };
 
-const snapshot = ({ takenAt, values }, units) =>
-	markup`<h3>Taken at ${formatTime(takenAt)}</h3>${facts(
-		values.map((each) => [
-			parameterById(each.paramId).name,
-			valueText(each, units) + (each.stale ? " (stale)" : ""),
-		]),
-	)}`;
+const snapshot = (taken, units) =>
+	markup`<h3>Taken at ${formatTime(taken.takenAt)}</h3>${facts(snapshotFacts(taken, units))}`;
 
 const component = (module) => {
 	const known = componentFacts(module).filter(([, value]) => value);
@@ -82,7 +76,7 @@ ${heading(input)}
 ${Object.keys(BUILDERS)
 	.filter((name) => input.sections.includes(name))
 	.map((name) => BUILDERS[name](input))}
-</main><footer>Only standard codes (SAE J1939 and J1587) were read. The maker's tool may show more. Made with Telltale.</footer>
+</main><footer>Only standard codes (SAE J1939 and J1587) were read. The maker's tool may show more. Each code links to a DuckDuckGo search for its make and number. Made with Telltale.</footer>
 </body></html>
 `.text;
 };

@@ -1,9 +1,8 @@
 import { Problem } from "../../utils/problem.js";
 import { clearOneModule } from "../clear.js";
+import { ABORT_WARNING } from "../wording.js";
 import { routinesFor, serviceableEngine } from "./offer.js";
 import { performStep } from "./steps.js";
-
-export const ABORT_WARNING = "The routine may be half done. Re-check the vehicle before it is driven.";
 
 /**
  * @typedef {object} ServiceRun

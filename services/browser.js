@@ -1,0 +1,2 @@
+/** A phone shows pages in the app's own browser screen. */
+export const openInNewTab = null;

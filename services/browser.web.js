@@ -1,0 +1,1 @@
+export const openInNewTab = (url) => window.open(url, "_blank", "noopener,noreferrer");

@@ -1,0 +1,21 @@
+import { printAsync } from "expo-print";
+import { isAvailableAsync, shareAsync } from "expo-sharing";
+import { Problem } from "../utils/problem.js";
+import { fileUri } from "./files";
+
+// expo-print takes only a PDF by path, so it is given the text.
+export const printReport = ({ html }) =>
+	printAsync({ html }).catch((error) => {
+		const cancelledOnIos = error.message.includes("did not complete");
+		if (!cancelledOnIos) throw error;
+	});
+
+export const shareReport = async ({ filePath }) => {
+	if (!(await isAvailableAsync()))
+		throw new Problem("unavailable", "Sharing is not available on this device.");
+	await shareAsync(fileUri(filePath), {
+		mimeType: "text/html",
+		UTI: "public.html",
+		dialogTitle: "Share the report",
+	});
+};

@@ -1,0 +1,25 @@
+import { Problem } from "../utils/problem.js";
+
+export const printReport = async ({ html }) => {
+	const frame = Object.assign(document.createElement("iframe"), { srcdoc: html, hidden: true });
+	frame.addEventListener("load", () => {
+		frame.contentWindow.addEventListener("afterprint", () => setTimeout(() => frame.remove()));
+		frame.contentWindow.print();
+	});
+	document.body.append(frame);
+};
+
+export const shareReport = async ({ filePath, html }) => {
+	const file = new File([html], filePath.split("/").pop(), { type: "text/html" });
+	if (navigator.canShare?.({ files: [file] }))
+		return navigator.share({ files: [file] }).catch((error) => {
+			if (error.name !== "AbortError") throw error;
+		});
+	const link = Object.assign(document.createElement("a"), {
+		href: URL.createObjectURL(file),
+		download: file.name,
+	});
+	link.click();
+	URL.revokeObjectURL(link.href);
+	throw new Problem("unavailable", "Sharing is not available in this browser, so the report was downloaded.");
+};

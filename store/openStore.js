@@ -1,0 +1,92 @@
+import { combineReducers, configureStore, createAction, createSlice } from "@reduxjs/toolkit";
+import { persistReducer, persistStore, REHYDRATE } from "redux-persist";
+import { rowFormat, SLICES } from "./format.js";
+import { createRowStorage } from "./rowStorage.js";
+import { closeInterrupted, sessionsReducer } from "./sessions.js";
+import { adaptersReducer, settingsReducer } from "./settings.js";
+import { vehiclesReducer } from "./vehicles.js";
+
+const RETRY_WRITE_MS = 3000;
+
+const wiped = createAction("wiped");
+
+/** How saving is going. It is not stored itself. */
+const health = createSlice({
+	name: "health",
+	initialState: { writeError: null, badRows: 0 },
+	reducers: { changed: (state, { payload }) => ({ ...state, ...payload }) },
+});
+
+const slices = combineReducers({
+	settings: settingsReducer,
+	adapters: adaptersReducer,
+	vehicles: vehiclesReducer,
+	sessions: sessionsReducer,
+	health: health.reducer,
+});
+
+/**
+ * Loads the store from `db`, an AsyncStorage, however long that takes. If loading fails it rejects, and nothing is ever
+ * written. Thunks get `{ saveNow, wipe }` as their third argument.
+ */
+export const openStore = (db, format = rowFormat()) =>
+	new Promise((resolve, reject) => {
+		let badRows = 0;
+		let retryTimer;
+		const report = (change) => store.dispatch(health.actions.changed(change));
+
+		const storage = createRowStorage(db, format, {
+			onBadRow: () => badRows++,
+			onWritten: () => store.getState().health.writeError && report({ writeError: null }),
+		});
+
+		const onWriteFailed = (error) => {
+			report({ writeError: error.message || "Unknown error" });
+			clearTimeout(retryTimer);
+			retryTimer = setTimeout(() => saveNow().catch(() => {}), RETRY_WRITE_MS);
+		};
+
+		// redux-persist's own flush resolves even when the write failed.
+		const saveNow = () =>
+			storage.setItem(null, store.getState()).catch((error) => {
+				onWriteFailed(error);
+				throw error;
+			});
+
+		const config = {
+			key: "root",
+			storage,
+			whitelist: Object.keys(SLICES),
+			// Left to itself, redux-persist gives up on a slow read and saves an empty state over the data.
+			timeout: 0,
+			serialize: false,
+			deserialize: false,
+			migrate: async (state) => ({ ...state, sessions: closeInterrupted(state.sessions) }),
+			writeFailHandler: onWriteFailed,
+		};
+
+		// It does the same after a failed read, unless that result never reaches it.
+		const haltOnFailedLoad = () => (next) => (action) =>
+			action.type === REHYDRATE && action.err ? reject(action.err) : next(action);
+
+		const extraArgument = { saveNow, wipe: () => storage.wipe(() => store.dispatch(wiped())) };
+		const store = configureStore({
+			reducer: persistReducer(config, (state, action) =>
+				slices(wiped.match(action) ? undefined : state, action),
+			),
+			// The development checks walk the whole history at every action.
+			middleware: (defaults) =>
+				defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }).concat(
+					haltOnFailedLoad,
+				),
+			devTools: false,
+		});
+
+		persistStore(store, null, () => {
+			report({ badRows });
+			resolve(store);
+		});
+	});
+
+/** Resolves once the present state is on disk, and rejects if it could not be written. */
+export const saveNow = () => (_dispatch, _getState, storage) => storage.saveNow();
