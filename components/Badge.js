@@ -1,0 +1,19 @@
+import { StyleSheet } from "react-native";
+import { Icon } from "./Icon.js";
+import { useTint } from "./Panel.js";
+import { Across } from "./Stack.js";
+import { Words } from "./Words.js";
+
+export const Badge = ({ label, icon, tone = "plain" }) => (
+	<Across gap={4} style={[styles.badge, useTint(tone)]}>
+		{icon && <Icon name={icon} tone={tone} size={15} />}
+		<Words kind="badge" tone={tone} style={styles.label}>
+			{label}
+		</Words>
+	</Across>
+);
+
+const styles = StyleSheet.create({
+	badge: { maxWidth: "100%", paddingHorizontal: 9, paddingVertical: 4, borderRadius: 12, borderWidth: 1 },
+	label: { flexShrink: 1 },
+});

@@ -1,0 +1,32 @@
+import { createNanoEvents } from "nanoevents";
+import { useEffect, useState } from "react";
+import { Platform, StyleSheet } from "react-native";
+import { WebView } from "react-native-webview";
+
+const requests = createNanoEvents();
+const BLANK = { html: "<!doctype html>" };
+
+/** Drops the cookies and cache that the in-app browser has gathered. */
+export const forgetBrowsing = () => requests.emit("sweep");
+
+/**
+ * iOS keeps nothing of an incognito WebView. Android wipes only when one is made, so this makes an empty one.
+ */
+export const BrowserSweeper = () => {
+	const [sweeping, setSweeping] = useState(false);
+	useEffect(() => requests.on("sweep", () => setSweeping(Platform.OS === "android")), []);
+	return (
+		sweeping && (
+			<WebView
+				incognito
+				source={BLANK}
+				originWhitelist={["*"]}
+				javaScriptEnabled={false}
+				onLoadEnd={() => setSweeping(false)}
+				containerStyle={styles.hidden}
+			/>
+		)
+	);
+};
+
+const styles = StyleSheet.create({ hidden: { position: "absolute", width: 0, height: 0 } });

@@ -1,0 +1,34 @@
+import { View } from "react-native";
+import { litLamps } from "../diagnostics/summary.js";
+import { lampLabel } from "../diagnostics/wording.js";
+import { Badge } from "./Badge.js";
+import { Icon } from "./Icon.js";
+import { Across } from "./Stack.js";
+
+/** Each lamp has a shape of its own, so that colour is never the only sign. */
+export const LAMP_LOOKS = {
+	redStop: { icon: "alert-octagon", tone: "red" },
+	protect: { icon: "shield-alert", tone: "amber" },
+	amberWarn: { icon: "alert", tone: "amber" },
+	mil: { icon: "engine", tone: "amber" },
+};
+
+export const LampBadges = ({ lamps }) =>
+	litLamps(lamps).length > 0 && (
+		<Across wrap gap={6}>
+			{litLamps(lamps).map((lit) => (
+				<Badge key={lit.lamp} label={lampLabel(lit)} {...LAMP_LOOKS[lit.lamp]} />
+			))}
+		</Across>
+	);
+
+export const LampIcons = ({ lamps }) =>
+	litLamps(lamps).length > 0 && (
+		<View accessible role="img" aria-label={`Module lamps: ${litLamps(lamps).map(lampLabel).join(", ")}`}>
+			<Across gap={2}>
+				{litLamps(lamps).map(({ lamp }) => (
+					<Icon key={lamp} name={LAMP_LOOKS[lamp].icon} tone={LAMP_LOOKS[lamp].tone} size={22} />
+				))}
+			</Across>
+		</View>
+	);

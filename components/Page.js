@@ -1,0 +1,57 @@
+import { FlatList, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { paletteStyles } from "../context/PaletteContext.js";
+
+// On the web, a keyboard can only scroll what it can reach.
+const SCROLLING = { keyboardShouldPersistTaps: "handled", ...(Platform.OS === "web" && { tabIndex: 0 }) };
+
+/** A page's main actions, fixed above the home bar. */
+export const Footer = ({ children }) => (
+	<View style={[useStyles().footer, { paddingBottom: Math.max(12, useSafeAreaInsets().bottom) }]}>
+		{children}
+	</View>
+);
+
+const useContentStyle = (footer) => {
+	const { bottom } = useSafeAreaInsets();
+	return [useStyles().content, !footer && { paddingBottom: 16 + bottom }];
+};
+
+/** A scrolling page, with `footer` below it. */
+export const Page = ({ footer, children }) => (
+	<>
+		<ScrollView {...SCROLLING} contentContainerStyle={useContentStyle(footer)}>
+			{children}
+		</ScrollView>
+		{footer && <Footer>{footer}</Footer>}
+	</>
+);
+
+/** A page that draws only the visible part of a long list. It takes FlatList's props. */
+export const ListPage = ({ footer, ...list }) => (
+	<>
+		<FlatList
+			{...SCROLLING}
+			initialNumToRender={8}
+			maxToRenderPerBatch={4}
+			windowSize={5}
+			contentContainerStyle={useContentStyle(footer)}
+			{...list}
+		/>
+		{footer && <Footer>{footer}</Footer>}
+	</>
+);
+
+const useStyles = paletteStyles(({ card, border }) =>
+	StyleSheet.create({
+		content: { padding: 16, gap: 12 },
+		footer: {
+			gap: 10,
+			paddingHorizontal: 16,
+			paddingTop: 12,
+			borderTopWidth: 1,
+			borderTopColor: border,
+			backgroundColor: card,
+		},
+	}),
+);

@@ -1,0 +1,64 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+import { codesWith, groupModules } from "../diagnostics/summary.js";
+import { selectVehicle } from "../store/vehicles.js";
+import { formatMoment } from "../utils/dates.js";
+import { Badge } from "./Badge.js";
+import { Panel } from "./Panel.js";
+import { Row } from "./Row.js";
+import { Across } from "./Stack.js";
+
+const TALLIES = [
+	["active", "active", "red"],
+	["previous", "previous", "plain"],
+	["cleared", "cleared", "green"],
+];
+
+const findings = ({ state, modules }) => {
+	if (state === "failed") return [{ label: "Failed: no network found", tone: "amber" }];
+	const { faulted, unanswered } = groupModules(modules);
+	const tallies = TALLIES.map(([status, word, tone]) => ({
+		count: codesWith(modules, status).length,
+		word,
+		tone,
+	}))
+		.filter(({ count }) => count)
+		.map(({ count, word, tone }) => ({ label: `${count} ${word}`, tone }));
+	if (tallies.length || !modules.length) return tallies;
+	if (faulted.length) return [{ label: "Lamp on", tone: "amber" }];
+	return [
+		unanswered.length
+			? { label: `${unanswered.length} did not answer`, tone: "amber" }
+			: { label: "No codes", tone: "green" },
+	];
+};
+
+export const SessionRow = memo(function SessionRow({ session }) {
+	const navigation = useNavigation();
+	const { label } = useSelector((state) => selectVehicle(state, session.vehicleId));
+	const badges = [
+		!session.endedAt && { label: "Live", tone: "blue" },
+		...findings(session),
+		session.demo && { label: "Demo" },
+	];
+	return (
+		<Panel flush>
+			<Row
+				icon="document-text-outline"
+				title={label}
+				detail={formatMoment(session.startedAt)}
+				onPress={() => navigation.navigate("Session", { sessionId: session.id })}
+			>
+				<Across wrap gap={6} style={styles.badges}>
+					{badges.filter(Boolean).map((badge) => (
+						<Badge key={badge.label} {...badge} />
+					))}
+				</Across>
+			</Row>
+		</Panel>
+	);
+});
+
+const styles = StyleSheet.create({ badges: { marginTop: 4 } });

@@ -1,0 +1,68 @@
+import { useEffect, useState } from "react";
+import { Animated, Platform, StyleSheet, View } from "react-native";
+import { paletteStyles } from "../context/PaletteContext.js";
+import { Panel } from "./Panel.js";
+import { Across, Fill } from "./Stack.js";
+import { Words } from "./Words.js";
+
+/** A pulsing row in the shape of what is on its way. */
+export const Waiting = ({ label }) => {
+	const styles = useStyles();
+	const [opacity] = useState(() => new Animated.Value(1));
+	useEffect(() => {
+		const fade = (toValue) =>
+			Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: Platform.OS !== "web" });
+		const pulse = Animated.loop(Animated.sequence([fade(0.35), fade(1)]));
+		pulse.start();
+		return () => pulse.stop();
+	}, [opacity]);
+	return (
+		<Panel role="status">
+			<Across gap={12}>
+				<Animated.View style={[styles.tile, { opacity }]} />
+				<Fill>
+					<Words kind="row">{label}</Words>
+					<Animated.View style={[styles.line, { opacity }]} />
+				</Fill>
+			</Across>
+		</Panel>
+	);
+};
+
+/** `done` runs from 0 to 1. */
+export const ProgressBar = ({ label, done }) => {
+	const styles = useStyles();
+	const percent = Math.round(100 * Math.min(1, Math.max(0, done)));
+	return (
+		<View
+			accessible
+			role="progressbar"
+			aria-label={label}
+			aria-valuemin={0}
+			aria-valuemax={100}
+			aria-valuenow={percent}
+			style={styles.track}
+		>
+			<View style={[styles.bar, { width: `${percent}%` }]} />
+		</View>
+	);
+};
+
+/** The time, renewed every `ms` while `running`. */
+export const useNow = (ms, running = true) => {
+	const [now, setNow] = useState(Date.now);
+	useEffect(() => {
+		const timer = running && setInterval(() => setNow(Date.now()), ms);
+		return () => clearInterval(timer);
+	}, [ms, running]);
+	return now;
+};
+
+const useStyles = paletteStyles(({ tones, primary }) =>
+	StyleSheet.create({
+		tile: { width: 42, height: 42, borderRadius: 13, backgroundColor: tones.plain.edge },
+		line: { width: "55%", height: 10, marginTop: 4, borderRadius: 5, backgroundColor: tones.plain.edge },
+		track: { height: 6, borderRadius: 3, overflow: "hidden", backgroundColor: tones.plain.edge },
+		bar: { height: 6, backgroundColor: primary },
+	}),
+);

@@ -1,0 +1,26 @@
+import { createContext, useContext, useEffect, useState, useSyncExternalStore } from "react";
+import { useStore } from "react-redux";
+import { createConnection } from "./connection.js";
+
+const ConnectionContext = createContext(null);
+
+export const ConnectionProvider = ({ children }) => {
+	const store = useStore();
+	const [connection] = useState(() => createConnection(store));
+	useEffect(() => () => void connection.disconnect(), [connection]);
+	return <ConnectionContext.Provider value={connection}>{children}</ConnectionContext.Provider>;
+};
+
+/** The actions: scan, connect, start and end a session. */
+export const useConnection = () => useContext(ConnectionContext);
+
+const useConnectionState = (select) => {
+	const { subscribe, getState } = useConnection();
+	return useSyncExternalStore(subscribe, () => select(getState()));
+};
+
+export const useLink = () => useConnectionState(({ link }) => link);
+
+/** The live session's `{ sessionId, scanner, status }`. Null if there is none, or if it is not `sessionId`. */
+export const useLive = (sessionId) =>
+	useConnectionState(({ live }) => (!sessionId || live?.sessionId === sessionId ? live : null));

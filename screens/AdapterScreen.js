@@ -1,0 +1,136 @@
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import { ActionButton } from "../components/ActionButton.js";
+import { Callout } from "../components/Callout.js";
+import { Facts } from "../components/Facts.js";
+import { Page } from "../components/Page.js";
+import { Panel } from "../components/Panel.js";
+import { RowGroup } from "../components/Row.js";
+import { Across } from "../components/Stack.js";
+import { LinkBadge } from "../components/StatusBadges.js";
+import { Waiting } from "../components/Waiting.js";
+import { Words } from "../components/Words.js";
+import { useConnection, useLink, useLive } from "../context/ConnectionContext.js";
+import { useNotice } from "../context/NoticeContext.js";
+import { bitRateText, NOT_ON_ADAPTER } from "../diagnostics/wording.js";
+import { openSystemSettings } from "../services/device.js";
+
+const IDLE = ["disconnected", "error"];
+const FIXED_IN_SETTINGS = {
+	permission: { title: "Permission needed", action: "Open system settings" },
+	radioOff: { title: "Turn on Bluetooth", action: "Open Bluetooth settings" },
+	locationOff: { title: "Turn on Location", action: "Open Location settings" },
+};
+
+const signalText = (rssi) =>
+	rssi && `${rssi >= -65 ? "Strong" : rssi >= -80 ? "Fair" : "Weak"} signal, ${rssi} dBm`;
+
+const channelText = ({ available, bitRate, listenOnly }) => {
+	if (!available) return NOT_ON_ADAPTER;
+	return bitRate ? `${listenOnly ? "Listening" : "Open"} at ${bitRateText(bitRate)}` : "Ready";
+};
+
+const Connected = ({ navigation, link: { adapter, channels, status } }) => {
+	const connection = useConnection();
+	const live = useLive();
+	const { confirm } = useNotice();
+	const disconnect = async () => {
+		const question = {
+			title: "Disconnect?",
+			lines: ["This ends the live session. All that was read is kept."],
+			action: "Disconnect and end",
+		};
+		if (!live || (await confirm(question))) await connection.disconnect().then(connection.scan);
+	};
+	return (
+		<Page
+			footer={
+				<ActionButton
+					label="Choose a vehicle"
+					disabled={status !== "connected"}
+					onPress={() => navigation.navigate("Vehicles", { picking: true })}
+				/>
+			}
+		>
+			<Panel>
+				<Across wrap spread>
+					<Words kind="heading">{adapter.name}</Words>
+					<LinkBadge status={status} />
+				</Across>
+				<Facts pairs={[["Firmware", adapter.firmware]]} />
+			</Panel>
+			<Panel title="Channels">
+				<Facts pairs={Object.entries(channels).map(([name, channel]) => [name, channelText(channel)])} />
+			</Panel>
+			<ActionButton label="Disconnect" look="secondary" onPress={disconnect} />
+		</Page>
+	);
+};
+
+const Trouble = ({ problem: { kind, message } }) => {
+	const { scan } = useConnection();
+	const fix = FIXED_IN_SETTINGS[kind];
+	// Coming back from the system's settings tries again by itself.
+	const openSettings = () => {
+		const watch = AppState.addEventListener("change", (state) => {
+			if (state !== "active") return;
+			watch.remove();
+			scan();
+		});
+		openSystemSettings(kind);
+	};
+	return (
+		<Callout tone={fix ? "amber" : "red"} title={fix?.title} text={message}>
+			{fix && <ActionButton label={fix.action} onPress={openSettings} />}
+		</Callout>
+	);
+};
+
+const Nearby = ({ link: { status, problem, nearby } }) => {
+	const { scan, connect, disconnect } = useConnection();
+	if (status === "connecting")
+		return (
+			<Page footer={<ActionButton label="Cancel" look="secondary" onPress={disconnect} />}>
+				<Waiting label="Connecting…" />
+				<Words tone="plain">If the phone asks to pair, accept. A new WiCAN’s passkey is 123456.</Words>
+			</Page>
+		);
+	return (
+		<Page
+			footer={
+				IDLE.includes(status) && (
+					<ActionButton label={problem ? "Retry" : "Scan again"} look="secondary" onPress={scan} />
+				)
+			}
+		>
+			<Across wrap spread>
+				<Words kind="heading" role="heading">
+					Nearby adapters
+				</Words>
+				<LinkBadge status={status} />
+			</Across>
+			{problem && <Trouble problem={problem} />}
+			{nearby.length > 0 && (
+				<RowGroup
+					rows={nearby.map(({ id, name, rssi }) => ({
+						key: id,
+						icon: "bluetooth",
+						title: name,
+						detail: signalText(rssi),
+						onPress: () => connect(id),
+					}))}
+				/>
+			)}
+			{status === "scanning" && <Waiting label="Looking for adapters…" />}
+		</Page>
+	);
+};
+
+export const AdapterScreen = ({ navigation }) => {
+	const connection = useConnection();
+	const link = useLink();
+	useEffect(() => {
+		if (IDLE.includes(connection.getState().link.status)) connection.scan();
+	}, [connection]);
+	return link.adapter ? <Connected navigation={navigation} link={link} /> : <Nearby link={link} />;
+};

@@ -1,0 +1,86 @@
+import { useEffect } from "react";
+import { ActivityIndicator } from "react-native";
+import { useSelector } from "react-redux";
+import { modulePlace } from "../catalog/names.js";
+import { ActionButton } from "../components/ActionButton.js";
+import { Badge } from "../components/Badge.js";
+import { Callout } from "../components/Callout.js";
+import { Facts } from "../components/Facts.js";
+import { LinkTrouble } from "../components/LinkTrouble.js";
+import { Page } from "../components/Page.js";
+import { Panel } from "../components/Panel.js";
+import { RowGroup } from "../components/Row.js";
+import { ButtonLine } from "../components/Stack.js";
+import { VinCheck } from "../components/VinCheck.js";
+import { Words } from "../components/Words.js";
+import { useConnection, useLink } from "../context/ConnectionContext.js";
+import { NO_NETWORK } from "../diagnostics/detect.js";
+import { bitRateText, NOT_ON_ADAPTER } from "../diagnostics/wording.js";
+import { selectVinDiffers } from "../store/sessions.js";
+import { withSession } from "./withSession.js";
+
+const PROGRESS_WORDS = {
+	absent: NOT_ON_ADAPTER,
+	waiting: "Waiting",
+	listening: "Listening",
+	reading: "Reading",
+	present: "Read",
+	silent: "Nothing heard",
+};
+
+const channelRow = ([name, { state, bitRate, problem }]) => ({
+	title: name === "J1708" ? name : `J1939-${name}`,
+	detail: problem ?? PROGRESS_WORDS[state] + (bitRate ? ` at ${bitRateText(bitRate)}` : ""),
+	end: ["reading", "present"].includes(state) ? (
+		<Badge label="Present" icon="checkmark-circle" tone="green" />
+	) : (
+		state === "listening" && <ActivityIndicator aria-hidden />
+	),
+});
+
+export const DetectionScreen = withSession(({ navigation, session, vehicle, live }) => {
+	const connection = useConnection();
+	const { status } = useLink();
+	const vinDiffers = useSelector((state) => selectVinDiffers(state, session));
+	const { id, modules } = session;
+	useEffect(() => () => void connection.abandonDetection(id), [connection, id]);
+
+	const openSession = () => {
+		if (live) connection.activateSession();
+		const [home] = navigation.getState().routes;
+		navigation.reset({ index: 1, routes: [home, { name: "Session", params: { sessionId: id } }] });
+	};
+
+	const footer = live ? (
+		<ButtonLine>
+			<ActionButton
+				label="Retry"
+				look="secondary"
+				disabled={live.status.detecting || status !== "connected"}
+				onPress={connection.detectAgain}
+			/>
+			<ActionButton label="Start session" disabled={!modules.length || vinDiffers} onPress={openSession} />
+		</ButtonLine>
+	) : modules.length ? (
+		<ActionButton label="See what was read" onPress={openSession} />
+	) : (
+		<ActionButton label="Back to Home" onPress={navigation.popToTop} />
+	);
+
+	return (
+		<Page footer={footer}>
+			<Words kind="heading" role="heading">
+				{vehicle.label}
+			</Words>
+			<LinkTrouble session={session} />
+			<VinCheck session={session} />
+			{live && session.state === "failed" && <Callout text={NO_NETWORK} />}
+			{live && <RowGroup rows={Object.entries(live.status.channels).map(channelRow)} />}
+			{modules.length > 0 && (
+				<Panel title="Responding modules">
+					<Facts pairs={modules.map((module) => [module.name, modulePlace(module)])} />
+				</Panel>
+			)}
+		</Page>
+	);
+});

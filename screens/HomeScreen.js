@@ -1,0 +1,120 @@
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSelector } from "react-redux";
+import { ActionButton, IconButton } from "../components/ActionButton.js";
+import { Callout } from "../components/Callout.js";
+import { EmptyState } from "../components/EmptyState.js";
+import { Page } from "../components/Page.js";
+import { RowGroup } from "../components/Row.js";
+import { SessionRow } from "../components/SessionRow.js";
+import { Across, ButtonLine, Fill } from "../components/Stack.js";
+import { LinkBadge } from "../components/StatusBadges.js";
+import { Words } from "../components/Words.js";
+import { useConnection, useLink, useLive } from "../context/ConnectionContext.js";
+import { selectSessions } from "../store/sessions.js";
+import { selectLastAdapter, selectSettings } from "../store/settings.js";
+import { selectVehicles } from "../store/vehicles.js";
+import { counted } from "../utils/words.js";
+
+const RECENT_SESSIONS = 4;
+
+export const HomeScreen = ({ navigation }) => {
+	const { top } = useSafeAreaInsets();
+	const connection = useConnection();
+	const { status, adapter } = useLink();
+	const live = useLive();
+	const lastAdapter = useSelector(selectLastAdapter);
+	const vehicle = useSelector(
+		(state) => state.vehicles[selectSettings(state).vehicleId] ?? selectVehicles(state)[0],
+	);
+	const sessions = useSelector((state) => selectSessions(state));
+	const badRows = useSelector(({ health }) => health.badRows);
+
+	const go = (screen, params) => () => navigation.navigate(screen, params);
+	const reconnect = () => {
+		connection.connect(lastAdapter.id);
+		navigation.navigate("Adapter");
+	};
+
+	const connect = { label: "Connect", icon: "bluetooth", onPress: go("Adapter") };
+	const newSession = {
+		label: "New session",
+		icon: "add",
+		onPress: adapter ? go("Vehicles", { picking: true }) : go("Adapter"),
+	};
+	const [main, ...others] = [
+		live && {
+			label: "Back to the session",
+			icon: "pulse",
+			onPress: go("Session", { sessionId: live.sessionId }),
+		},
+		!adapter &&
+			lastAdapter && { label: `Reconnect to ${lastAdapter.name}`, icon: "bluetooth", onPress: reconnect },
+		!adapter && connect,
+		newSession,
+		{ label: "Vehicles", icon: "truck", onPress: go("Vehicles") },
+	].filter(Boolean);
+
+	return (
+		<>
+			<Across style={[styles.head, { paddingTop: top + 16 }]}>
+				<Fill>
+					<Words kind="title" role="heading">
+						Telltale
+					</Words>
+				</Fill>
+				<LinkBadge status={status} />
+				<IconButton label="Settings" icon="settings-outline" onPress={go("Settings")} />
+			</Across>
+			<Page>
+				{badRows > 0 && (
+					<Callout
+						tone="amber"
+						text={`${counted(badRows, "saved record")} could not be read and stayed untouched. Everything else has loaded.`}
+					/>
+				)}
+				<RowGroup
+					rows={[
+						{
+							key: "adapter",
+							icon: "bluetooth",
+							title: adapter?.name ?? "No adapter connected",
+							detail: adapter ? "Adapter" : "Plug it in and turn the key on.",
+							onPress: go("Adapter"),
+						},
+						{
+							key: "vehicle",
+							icon: "truck",
+							title: vehicle?.label ?? "No vehicles yet",
+							detail: vehicle ? "Current vehicle" : "You can add one when you connect.",
+							onPress: vehicle ? go("History", { vehicleId: vehicle.id }) : go("Vehicles"),
+						},
+					]}
+				/>
+				<ActionButton {...main} />
+				<ButtonLine>
+					{others.map((action) => (
+						<ActionButton key={action.label} look="secondary" {...action} />
+					))}
+				</ButtonLine>
+				<Words kind="heading" role="heading" style={styles.section}>
+					Recent sessions
+				</Words>
+				{sessions.length === 0 && (
+					<EmptyState icon="pulse" title="No sessions yet" text="Connect to a truck to read its codes." />
+				)}
+				{sessions.slice(0, RECENT_SESSIONS).map((session) => (
+					<SessionRow key={session.id} session={session} />
+				))}
+				{sessions.length > RECENT_SESSIONS && (
+					<ActionButton label="All sessions" look="secondary" onPress={go("History")} />
+				)}
+			</Page>
+		</>
+	);
+};
+
+const styles = StyleSheet.create({
+	head: { paddingLeft: 16, paddingRight: 8 },
+	section: { marginTop: 12 },
+});

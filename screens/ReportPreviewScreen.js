@@ -1,0 +1,61 @@
+import { useEffect, useState } from "react";
+import { ActionButton } from "../components/ActionButton.js";
+import { Callout } from "../components/Callout.js";
+import { Footer, Page } from "../components/Page.js";
+import { ReportView } from "../components/ReportView";
+import { ButtonLine } from "../components/Stack.js";
+import { useAttempt } from "../components/useAttempt.js";
+import { useRepairLink } from "../components/useRepairLink.js";
+import { Waiting } from "../components/Waiting.js";
+import { useNotice } from "../context/NoticeContext.js";
+import { readFile } from "../services/files";
+import { printReport, shareReport } from "../services/handOver";
+
+export const ReportPreviewScreen = ({ route }) => {
+	const { filePath } = route.params;
+	const { notify } = useNotice();
+	const openRepairLink = useRepairLink();
+	const { attempt, error } = useAttempt();
+	const [{ html, readError }, setFile] = useState({});
+	useEffect(() => {
+		readFile(filePath).then(
+			(text) => setFile({ html: text }),
+			(failure) => setFile({ readError: failure }),
+		);
+	}, [filePath]);
+
+	if (html === undefined)
+		return (
+			<Page>
+				{readError ? (
+					<Callout
+						title="The report could not be opened"
+						text={`${readError.message}\nGo back to build it again.`}
+					/>
+				) : (
+					<Waiting label="Opening the report…" />
+				)}
+			</Page>
+		);
+	return (
+		<>
+			<ReportView html={html} onLink={(url) => attempt(() => openRepairLink(url))} onBlocked={notify} />
+			<Footer>
+				{error && <Callout tone={error.kind === "unavailable" ? "amber" : "red"} text={error.message} />}
+				<ButtonLine>
+					<ActionButton
+						label="Print"
+						icon="print-outline"
+						look="secondary"
+						onPress={() => attempt(() => printReport({ html }))}
+					/>
+					<ActionButton
+						label="Share"
+						icon="share-outline"
+						onPress={() => attempt(() => shareReport({ filePath, html }))}
+					/>
+				</ButtonLine>
+			</Footer>
+		</>
+	);
+};

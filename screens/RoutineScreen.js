@@ -1,0 +1,30 @@
+import { useAttempt } from "../components/useAttempt.js";
+import { routineById } from "../diagnostics/routines/offer.js";
+import { Preconditions } from "./routine/Preconditions.js";
+import { RunProgress } from "./routine/RunProgress.js";
+import { withSession } from "./withSession.js";
+
+/** The checklist for `routineId` until its run begins, and from then on the run at `runIndex`. */
+export const RoutineScreen = withSession(({ navigation, route, session, vehicle, live }) => {
+	const { routineId, runIndex } = route.params;
+	const { attempt, busy, error } = useAttempt();
+	const run = session.runs[runIndex];
+	if (run) return <RunProgress run={run} onAbort={live?.scanner.abortRoutine} />;
+
+	const start = (ticked) => {
+		navigation.setParams({ runIndex: session.runs.length });
+		attempt(() => live.scanner.runRoutine({ routineId, ticked, vehicleEngine: vehicle.engine }));
+	};
+	const hindrance = live
+		? !busy && live.status.activity && "Another job is under way. Only one runs at a time."
+		: "The session has ended.";
+	return (
+		<Preconditions
+			routine={routineById(routineId)}
+			hindrance={hindrance}
+			error={error}
+			busy={busy}
+			onStart={start}
+		/>
+	);
+});

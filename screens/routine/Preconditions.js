@@ -1,0 +1,39 @@
+import { useState } from "react";
+import { ActionButton } from "../../components/ActionButton.js";
+import { Callout } from "../../components/Callout.js";
+import { Page } from "../../components/Page.js";
+import { Checklist } from "../../components/Row.js";
+import { Words } from "../../components/Words.js";
+
+/** `hindrance` is why the routine cannot start now, whatever is ticked. */
+export const Preconditions = ({
+	routine: { name, about, preconditions },
+	hindrance,
+	error,
+	busy,
+	onStart,
+}) => {
+	const [ticked, setTicked] = useState([]);
+	const ready = !hindrance && ticked.length === preconditions.length;
+	return (
+		<Page
+			footer={
+				<>
+					{(hindrance || error) && <Callout tone="amber" text={hindrance || error.message} />}
+					<ActionButton label="Start" busy={busy} disabled={!ready} onPress={() => onStart(ticked)} />
+				</>
+			}
+		>
+			<Words kind="figure" role="heading">
+				{name}
+			</Words>
+			<Callout tone="blue" text={about} />
+			<Words kind="label">Tick each one to start</Words>
+			<Checklist
+				options={Object.fromEntries(preconditions.map((each) => [each, each]))}
+				ticked={ticked}
+				onChange={setTicked}
+			/>
+		</Page>
+	);
+};

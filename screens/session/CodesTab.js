@@ -1,0 +1,151 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { modulePlace } from "../../catalog/names.js";
+import { ActionButton } from "../../components/ActionButton.js";
+import { Callout } from "../../components/Callout.js";
+import { LampBadges } from "../../components/Lamps.js";
+import { ListPage } from "../../components/Page.js";
+import { Across, ButtonLine } from "../../components/Stack.js";
+import { Words } from "../../components/Words.js";
+import { useNotice } from "../../context/NoticeContext.js";
+import { codesWith, groupModules } from "../../diagnostics/summary.js";
+import { clearSentences, readGap, statusLabel } from "../../diagnostics/wording.js";
+import { formatTime } from "../../utils/dates.js";
+import { ClearProgress } from "./ClearProgress.js";
+import { CodeCard } from "./CodeCard.js";
+import { LampBanner } from "./LampBanner.js";
+import { ModuleFolds } from "./ModuleFolds.js";
+
+const STATUSES = ["active", "previous", "cleared"];
+
+const rowsOf = (module) => [
+	{ key: module.id, module },
+	...STATUSES.flatMap((status) =>
+		codesWith([module], status).map((code, index) => ({
+			key: `${module.id} ${code.id}`,
+			module,
+			code,
+			startsGroup: index === 0,
+		})),
+	),
+];
+
+const ModuleHeading = ({ module }) => (
+	<View style={styles.module}>
+		<Across wrap spread>
+			<Words kind="heading" role="heading">
+				{module.name}
+			</Words>
+			<Words kind="small">{modulePlace(module)}</Words>
+		</Across>
+		<LampBadges lamps={module.lamps} />
+		{readGap(module) && <Words kind="small">{readGap(module)}</Words>}
+	</View>
+);
+
+const LastClear = ({ session: { clears, modules } }) => {
+	const clear = clears[clears.length - 1];
+	if (!clear) return null;
+	const allGone = clear.modules.every(({ codes }) => codes.every(({ outcome }) => outcome === "cleared"));
+	const text = [...clearSentences(clear, modules), "A fault may show again only once the engine runs."].join(
+		"\n",
+	);
+	return (
+		<Callout
+			tone={allGone ? "green" : "plain"}
+			title={`Result of clearing at ${formatTime(clear.startedAt)}`}
+			text={text}
+		/>
+	);
+};
+
+export const CodesTab = ({ session, live, notices, clearing }) => {
+	const navigation = useNavigation();
+	const { notify } = useNotice();
+	const sessionId = session.id;
+	const groups = useMemo(() => groupModules(session.modules), [session.modules]);
+	const rows = useMemo(() => groups.faulted.flatMap(rowsOf), [groups]);
+	const openCode = useCallback(
+		(moduleId, codeId) => navigation.navigate("Code", { sessionId, moduleId, codeId }),
+		[navigation, sessionId],
+	);
+
+	const { activity, channels = {} } = live?.status ?? {};
+	const reading =
+		activity?.kind === "read" || Object.values(channels).some(({ state }) => state === "reading");
+	const isClearing = ["check", "clear"].includes(activity?.kind);
+	const hasCodes = rows.some(({ code }) => code && code.status !== "cleared");
+	const readAgain = () =>
+		live.scanner.readAgain().then(
+			() => notify("Codes read again"),
+			(error) => notify(error.message),
+		);
+
+	const renderRow = ({ item: { module, code, startsGroup } }) =>
+		code ? (
+			<View style={styles.code}>
+				{startsGroup && <Words kind="label">{statusLabel({ status: code.status })}</Words>}
+				<CodeCard module={module} code={code} onOpen={openCode} />
+			</View>
+		) : (
+			<ModuleHeading module={module} />
+		);
+
+	const actions = (
+		<>
+			{clearing.error && <Callout text={clearing.error.message} />}
+			<ButtonLine>
+				{live && hasCodes && (
+					<ActionButton
+						label="Clear codes"
+						look="danger"
+						disabled={Boolean(activity)}
+						onPress={clearing.start}
+					/>
+				)}
+				<ActionButton label="Report" onPress={() => navigation.navigate("Report", { sessionId })} />
+			</ButtonLine>
+		</>
+	);
+
+	return (
+		<ListPage
+			data={rows}
+			renderItem={renderRow}
+			initialNumToRender={5}
+			{...(live && { refreshing: false, onRefresh: readAgain })}
+			ListHeaderComponentStyle={styles.ends}
+			ListHeaderComponent={
+				<>
+					{notices}
+					<LampBanner groups={groups} reading={reading} />
+					{!isClearing && <LastClear session={session} />}
+				</>
+			}
+			ListFooterComponentStyle={styles.ends}
+			ListFooterComponent={
+				<>
+					<ModuleFolds groups={groups} reading={reading} />
+					{live && (
+						<ActionButton
+							label="Read again"
+							icon="refresh"
+							look="secondary"
+							busy={reading}
+							disabled={Boolean(activity)}
+							onPress={readAgain}
+						/>
+					)}
+				</>
+			}
+			footer={isClearing ? <ClearProgress activity={activity} /> : actions}
+		/>
+	);
+};
+
+const styles = StyleSheet.create({
+	ends: { gap: 12 },
+	module: { gap: 6, marginTop: 8 },
+	code: { gap: 8 },
+});

@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { useDispatch } from "react-redux";
+import { Touch } from "../../components/Touch.js";
+import { Words } from "../../components/Words.js";
+import { useConnection, useLive } from "../../context/ConnectionContext.js";
+import { useNotice } from "../../context/NoticeContext.js";
+import { deleteSession } from "../../store/files.js";
+
+/** The header's action: ends a live session, or deletes a past one. */
+export const EndOrDelete = ({ sessionId }) => {
+	const dispatch = useDispatch();
+	const navigation = useNavigation();
+	const connection = useConnection();
+	const live = useLive(sessionId);
+	const { confirm, notify } = useNotice();
+
+	const end = async () => {
+		const warnings = live.status.activity ? ["A job is under way. Ending the session stops it."] : [];
+		const lines = [
+			"All that was read is kept, and you can still make a report. Notes can no longer be changed.",
+		];
+		if (await confirm({ title: "End this session?", warnings, lines, action: "End now", look: "primary" }))
+			connection.endSession();
+	};
+
+	const remove = async () => {
+		const lines = ["Its codes, snapshots, routines and reports go with it. It cannot be undone."];
+		if (!(await confirm({ title: "Delete this session?", lines, action: "Delete now" }))) return;
+		navigation.goBack();
+		dispatch(deleteSession(sessionId)).then(
+			() => notify("Session deleted"),
+			(error) => notify(`Could not delete the session. ${error.message}`),
+		);
+	};
+
+	return (
+		<Touch
+			aria-label={live ? "End session" : "Delete session"}
+			onPress={live ? end : remove}
+			style={styles.action}
+		>
+			<Words kind="strong" tone={live ? "blue" : "red"}>
+				{live ? "End" : "Delete"}
+			</Words>
+		</Touch>
+	);
+};
+
+const styles = StyleSheet.create({ action: { justifyContent: "center", paddingHorizontal: 16 } });

@@ -1,0 +1,151 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { memo, useCallback, useState } from "react";
+import { StyleSheet } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import { moduleName } from "../../catalog/names.js";
+import { parameterById } from "../../catalog/parameters.js";
+import { ActionButton, IconButton } from "../../components/ActionButton.js";
+import { Badge } from "../../components/Badge.js";
+import { Callout } from "../../components/Callout.js";
+import { EmptyState } from "../../components/EmptyState.js";
+import { Field } from "../../components/Field.js";
+import { ListPage } from "../../components/Page.js";
+import { Panel } from "../../components/Panel.js";
+import { Across, Fill } from "../../components/Stack.js";
+import { Words } from "../../components/Words.js";
+import { useNotice } from "../../context/NoticeContext.js";
+import { valueText } from "../../diagnostics/wording.js";
+import { MOST_PINNED, selectSettings, settingsChanged } from "../../store/settings.js";
+
+/** Has the scanner keep values coming while the tab is in view, and gives them at the poll rate. */
+const useReadings = (scanner, pollHz, pinned) => {
+	const [readings, setReadings] = useState(scanner.readings);
+	useFocusEffect(
+		useCallback(() => {
+			const pollMs = 1000 / pollHz;
+			scanner.watchValues({ pollMs, pinned });
+			const timer = setInterval(() => setReadings(scanner.readings()), pollMs);
+			return () => {
+				clearInterval(timer);
+				scanner.watchValues(null);
+			};
+		}, [scanner, pollHz, pinned]),
+	);
+	return readings;
+};
+
+const rowOf = ({ parameter: { id, name, spn, pid }, module, value, state, stale }, units) => ({
+	id,
+	name,
+	source: [module && moduleName(module.protocol, module.address), spn ? `SPN ${spn}` : `PID ${pid}`]
+		.filter(Boolean)
+		.join(" · "),
+	text: valueText({ paramId: id, value, state }, units),
+	isValue: state === "ok" && !stale,
+	stale,
+});
+
+const ValueRow = memo(function ValueRow({ id, name, source, text, isValue, stale, isPinned, onPin }) {
+	return (
+		<Panel flush style={styles.row}>
+			<Fill>
+				<Words kind="row">{name}</Words>
+				<Across wrap spread>
+					<Across>
+						<Words kind={isValue ? "figure" : "strong"} tone={isValue ? "text" : "plain"}>
+							{text}
+						</Words>
+						{stale && <Badge label="Stale" tone="amber" />}
+					</Across>
+					<Words kind="small">{source}</Words>
+				</Across>
+			</Fill>
+			<IconButton
+				label={`${isPinned ? "Unpin" : "Pin"} ${name}`}
+				icon={isPinned ? "star" : "star-outline"}
+				tone={isPinned ? "blue" : "plain"}
+				onPress={() => onPin(id)}
+			/>
+		</Panel>
+	);
+});
+
+export const LiveDataTab = ({ session, live: { scanner, status }, notices }) => {
+	const dispatch = useDispatch();
+	const { notify } = useNotice();
+	const { units, pollHz, pinned } = useSelector(selectSettings);
+	const readings = useReadings(scanner, pollHz, pinned);
+	const [search, setSearch] = useState("");
+
+	const togglePin = useCallback(
+		(id) => {
+			const next = pinned.includes(id) ? pinned.filter((each) => each !== id) : [...pinned, id];
+			if (next.length > MOST_PINNED) notify(`You can pin up to ${MOST_PINNED} parameters. Unpin one first.`);
+			else dispatch(settingsChanged({ pinned: next }));
+		},
+		[dispatch, notify, pinned],
+	);
+
+	const takeSnapshot = () => {
+		try {
+			scanner.takeSnapshot();
+			notify(`Snapshot ${session.snapshots.length + 1} saved to the session`);
+		} catch (error) {
+			notify(error.message);
+		}
+	};
+
+	// A pin made on another truck stays in the list, so that it can be undone.
+	const pinnedReading = (id) =>
+		readings.find(({ parameter }) => parameter.id === id) ?? {
+			parameter: parameterById(id),
+			state: "not received",
+		};
+	const words = search.toLowerCase().split(/\s+/);
+	const rows = [
+		...pinned.map(pinnedReading),
+		...readings.filter(({ parameter }) => !pinned.includes(parameter.id)),
+	]
+		.map((reading) => rowOf(reading, units))
+		.filter(({ name, source }) => words.every((word) => `${name} ${source}`.toLowerCase().includes(word)));
+
+	return (
+		<ListPage
+			data={rows}
+			renderItem={({ item }) => <ValueRow {...item} isPinned={pinned.includes(item.id)} onPin={togglePin} />}
+			ListHeaderComponentStyle={styles.head}
+			ListHeaderComponent={
+				<>
+					{notices}
+					{status.activity && (
+						<Callout tone="blue" text="Live data is paused until the job in progress ends." />
+					)}
+					<Field
+						bare
+						label="Search parameters"
+						placeholder="Search parameters"
+						autoCapitalize="none"
+						value={search}
+						onChangeText={setSearch}
+					/>
+				</>
+			}
+			ListEmptyComponent={
+				<EmptyState icon="pulse" title={search.trim() ? "No parameter matches." : "Waiting for values…"} />
+			}
+			footer={
+				<ActionButton
+					label="Freeze snapshot"
+					icon="camera-outline"
+					disabled={!readings.length}
+					onPress={takeSnapshot}
+				/>
+			}
+		/>
+	);
+};
+
+const styles = StyleSheet.create({
+	head: { gap: 12 },
+	row: { flexDirection: "row", alignItems: "center", paddingVertical: 10, paddingLeft: 14, paddingRight: 4 },
+});

@@ -1,0 +1,81 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
+import { Controller, useForm } from "react-hook-form";
+import { useDispatch, useSelector } from "react-redux";
+import { ENGINE_FAMILIES } from "../../catalog/brands.js";
+import { ActionButton } from "../../components/ActionButton.js";
+import { Field, Picker } from "../../components/Field.js";
+import { Sheet } from "../../components/Sheet.js";
+import { ButtonLine } from "../../components/Stack.js";
+import { Words } from "../../components/Words.js";
+import { selectSettings } from "../../store/settings.js";
+import { vehicleSaved } from "../../store/vehicles.js";
+import { vehicleForm } from "../../utils/vehicleForm.js";
+
+const ENGINES = [["", "Other or not known"], ...ENGINE_FAMILIES.map((name) => [name, name])];
+
+const fieldsFor = (odometerUnit) => ({
+	label: { label: "Label", placeholder: "Required, such as Unit 12" },
+	vin: { label: "VIN", placeholder: "Filled in from the truck if empty", autoCapitalize: "characters" },
+	make: { label: "Make" },
+	model: { label: "Model" },
+	year: { label: "Year", inputMode: "numeric" },
+	engine: { label: "Engine", options: ENGINES },
+	odometer: { label: `Odometer (${odometerUnit})`, inputMode: "decimal" },
+	engineHours: { label: "Engine hours", inputMode: "decimal" },
+});
+
+/** Edits `vehicle`, or adds one if it has no id. Calls `onDone` with the saved vehicle's id, or with nothing. */
+export const VehicleSheet = ({ vehicle, onDone }) => {
+	const dispatch = useDispatch();
+	const { units } = useSelector(selectSettings);
+	const odometerUnit = (vehicle.odometer && vehicle.odometerUnit) || (units === "metric" ? "km" : "mi");
+	const fields = fieldsFor(odometerUnit);
+	const [leaving, setLeaving] = useState(false);
+	const {
+		control,
+		handleSubmit,
+		formState: { isDirty },
+	} = useForm({
+		resolver: zodResolver(vehicleForm),
+		defaultValues: Object.fromEntries(Object.keys(fields).map((name) => [name, String(vehicle[name] ?? "")])),
+	});
+	const save = handleSubmit((values) =>
+		onDone(dispatch(vehicleSaved({ ...values, odometerUnit, id: vehicle.id })).payload.id),
+	);
+
+	const footer = leaving ? (
+		<>
+			<Words kind="strong">Discard what you typed?</Words>
+			<ButtonLine>
+				<ActionButton label="Keep editing" look="secondary" onPress={() => setLeaving(false)} />
+				<ActionButton label="Discard" look="danger" onPress={() => onDone()} />
+			</ButtonLine>
+		</>
+	) : (
+		<ActionButton label="Save vehicle" onPress={save} />
+	);
+
+	return (
+		<Sheet
+			title={vehicle.id ? "Edit vehicle" : "Add vehicle"}
+			footer={footer}
+			onClose={() => (isDirty ? setLeaving(true) : onDone())}
+		>
+			{Object.entries(fields).map(([name, props]) => (
+				<Controller
+					key={name}
+					name={name}
+					control={control}
+					render={({ field: { ref, value, onChange }, fieldState: { error } }) =>
+						props.options ? (
+							<Picker {...props} value={value} onChange={onChange} />
+						) : (
+							<Field {...props} ref={ref} value={value} onChangeText={onChange} error={error?.message} />
+						)
+					}
+				/>
+			))}
+		</Sheet>
+	);
+};
