@@ -138,13 +138,15 @@ export const createScanner = ({ transport, clock, save }) => {
 					"limit",
 					`A session holds at most ${MOST_SNAPSHOTS} snapshots. Start a new session for more.`,
 				);
-			const values = readings().map(({ parameter: { id, unit }, value, state, stale }) => ({
-				paramId: id,
-				value,
-				unit,
-				state,
-				stale,
-			}));
+			const values = readings()
+				.filter(({ state }) => state !== "not available")
+				.map(({ parameter: { id, unit }, value, state, stale }) => ({
+					paramId: id,
+					value,
+					unit,
+					state,
+					stale,
+				}));
 			log.snapshots.push({ takenAt: clock.now(), values });
 			publish();
 		},

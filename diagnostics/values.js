@@ -34,6 +34,7 @@ export const allReadings = (modules) =>
 /**
  * One reading for each parameter that the truck sends: a real value before a flag, a fresh one before a stale one, and
  * else the first module's. `visitGapMs(reading)` is how long the app itself looks away from that value.
+ * Those that are "not available" come last.
  * @returns {Reading[]}
  */
 export const bestReadings = (modules, now, visitGapMs) => {
@@ -42,9 +43,12 @@ export const bestReadings = (modules, now, visitGapMs) => {
 	for (const reading of allReadings(modules)) {
 		const patienceMs =
 			Math.max(LEAST_PATIENCE_MS, 3 * reading.parameter.periodMs) + 1.5 * visitGapMs(reading);
-		reading.stale = now - reading.at > patienceMs;
+		reading.stale = reading.state !== "not available" && now - reading.at > patienceMs;
 		if (!best.has(reading.parameter) || rank(reading) < rank(best.get(reading.parameter)))
 			best.set(reading.parameter, reading);
 	}
-	return PARAMETERS.map((parameter) => best.get(parameter)).filter(Boolean);
+	const isBlank = ({ state }) => Number(state === "not available");
+	return PARAMETERS.map((parameter) => best.get(parameter))
+		.filter(Boolean)
+		.sort((a, b) => isBlank(a) - isBlank(b));
 };

@@ -1,10 +1,10 @@
 import { useLayoutEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { IconButton } from "../components/ActionButton.js";
-import { Badge } from "../components/Badge.js";
+import { Icon } from "../components/Icon.js";
 import { LinkTrouble } from "../components/LinkTrouble.js";
 import { Segments } from "../components/Segments.js";
 import { Across, Fill } from "../components/Stack.js";
+import { Touch } from "../components/Touch.js";
 import { VinCheck } from "../components/VinCheck.js";
 import { useNow } from "../components/Waiting.js";
 import { Words } from "../components/Words.js";
@@ -65,15 +65,19 @@ export const SessionScreen = withSession(({ navigation, session, vehicle, live }
 			<View style={styles.head}>
 				<Across>
 					<Fill>
-						<Words kind="row">{session.protocols.join(", ") || "No network found"}</Words>
+						<Words kind="row">
+							{session.demo && "Demo · "}
+							{session.protocols.join(", ") || "No network found"}
+						</Words>
 						<Elapsed session={session} />
 					</Fill>
-					{session.demo && <Badge label="Demo" />}
-					<IconButton
-						label="Notes"
-						icon={session.notes ? "reader" : "create-outline"}
-						onPress={() => setShowsNotes(true)}
-					/>
+
+					<Touch aria-label="Notes" onPress={() => setShowsNotes(true)} style={styles.notes}>
+						<Icon name="create-outline" tone="blue" />
+						<Words kind="row" tone="blue">
+							Notes
+						</Words>
+					</Touch>
 				</Across>
 				<Segments tabs label="Session" options={TABS} value={tab} onChange={setTab} />
 			</View>
@@ -87,6 +91,7 @@ export const SessionScreen = withSession(({ navigation, session, vehicle, live }
 
 const useStyles = paletteStyles(({ card, border }) =>
 	StyleSheet.create({
+		notes: { flexDirection: "row", alignItems: "center", gap: 4 },
 		head: {
 			gap: 6,
 			paddingHorizontal: 16,

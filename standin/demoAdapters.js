@@ -47,7 +47,17 @@ const deratedEngine = {
 		{ spn: 110, fmi: 3, count: 5, lamps: ["amberWarn"], returns: true },
 	],
 	stored: [{ spn: 100, fmi: 1, count: 10 }],
-	values: { ...KEY_ON, spn1761: 9, spn5246: 3, spn3700: 0, spn3703: 1, spn3719: 132, spn3720: 57 },
+	values: {
+		...KEY_ON,
+		spn244: 812,
+		spn182: 305,
+		spn1761: 9,
+		spn5246: 3,
+		spn3700: 0,
+		spn3703: 1,
+		spn3719: 132,
+		spn3720: 57,
+	},
 	service: "obey",
 };
 

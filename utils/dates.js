@@ -2,7 +2,7 @@ import { format } from "date-fns/format";
 
 export const formatMoment = (time) => format(time, "MMM d, yyyy, HH:mm");
 
-export const formatMomentWithZone = (time) => format(time, "MMM d, yyyy, HH:mm:ss 'UTC'xxx");
+export const formatMomentWithZone = (time) => format(time, "MMM d, yyyy, HH:mm 'UTC'xxx");
 
 export const formatTime = (time) => format(time, "HH:mm:ss");
 

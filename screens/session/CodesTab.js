@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useMemo } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { modulePlace } from "../../catalog/names.js";
 import { ActionButton } from "../../components/ActionButton.js";
@@ -64,17 +64,21 @@ export const CodesTab = ({ session, live, notices, clearing }) => {
 	const navigation = useNavigation();
 	const { notify } = useNotice();
 	const sessionId = session.id;
-	const groups = useMemo(() => groupModules(session.modules), [session.modules]);
+	const { activity, channels = {} } = live?.status ?? {};
+	const isClearing = ["check", "clear"].includes(activity?.kind);
+
+	// In mid-clear, codes have gone but are not yet judged, so the list holds still.
+	const [modules, setModules] = useState(session.modules);
+	if (!isClearing && modules !== session.modules) setModules(session.modules);
+	const groups = useMemo(() => groupModules(modules), [modules]);
 	const rows = useMemo(() => groups.faulted.flatMap(rowsOf), [groups]);
 	const openCode = useCallback(
 		(moduleId, codeId) => navigation.navigate("Code", { sessionId, moduleId, codeId }),
 		[navigation, sessionId],
 	);
 
-	const { activity, channels = {} } = live?.status ?? {};
 	const reading =
 		activity?.kind === "read" || Object.values(channels).some(({ state }) => state === "reading");
-	const isClearing = ["check", "clear"].includes(activity?.kind);
 	const hasCodes = rows.some(({ code }) => code && code.status !== "cleared");
 	const readAgain = () =>
 		live.scanner.readAgain().then(

@@ -16,6 +16,9 @@ import { Words } from "../../components/Words.js";
 import { useNotice } from "../../context/NoticeContext.js";
 import { valueText } from "../../diagnostics/wording.js";
 import { MOST_PINNED, selectSettings, settingsChanged } from "../../store/settings.js";
+import { every, systemClock } from "../../utils/clock.js";
+
+const FIRST_REFRESH_MS = 400;
 
 /** Has the scanner keep values coming while the tab is in view, and gives them at the poll rate. */
 const useReadings = (scanner, pollHz, pinned) => {
@@ -24,9 +27,14 @@ const useReadings = (scanner, pollHz, pinned) => {
 		useCallback(() => {
 			const pollMs = 1000 / pollHz;
 			scanner.watchValues({ pollMs, pinned });
-			const timer = setInterval(() => setReadings(scanner.readings()), pollMs);
+			const stop = every(
+				systemClock,
+				pollMs,
+				() => setReadings(scanner.readings()),
+				Math.min(pollMs, FIRST_REFRESH_MS),
+			);
 			return () => {
-				clearInterval(timer);
+				stop();
 				scanner.watchValues(null);
 			};
 		}, [scanner, pollHz, pinned]),
