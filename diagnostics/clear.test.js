@@ -1,0 +1,178 @@
+import { readBay } from "../testing/bay.js";
+import { can, codesByAddress, PARKED } from "../testing/trucks.js";
+
+const ACTIVE = { spn: 110, fmi: 3, count: 5 };
+const STORED = { spn: 100, fmi: 1, count: 2 };
+const engineBay = (script, options) =>
+	readBay({
+		truck: {
+			CAN1: can(250000, { address: 0, active: [ACTIVE], stored: [STORED], values: PARKED, ...script }),
+		},
+		...options,
+	});
+const clearsSent = (bay) => bay.sent().filter((text) => /#(D3|CC)FE00$|^ACC3/.test(text));
+
+test.each([
+	["accepts", {}, ["cleared", "cleared"], "done", 2],
+	[
+		"clears without a word",
+		{ clears: { active: "quiet", stored: "quiet" } },
+		["cleared", "cleared"],
+		"done",
+		2,
+	],
+	[
+		"clears only by address",
+		{ clears: { active: "addressed", stored: "addressed" } },
+		["cleared", "cleared"],
+		"done",
+		4,
+	],
+	["keeps its stored codes", { clears: { stored: "refuse" } }, ["previous", "cleared"], "partial", 3],
+	["refuses", { clears: { active: "refuse", stored: "refuse" } }, ["previous", "active"], "refused", 4],
+	[
+		"ignores it",
+		{ clears: { active: "ignore", stored: "ignore" } },
+		["previous", "active"],
+		"unconfirmed",
+		4,
+	],
+	[
+		"finds the fault again",
+		{ active: [{ ...ACTIVE, returns: true }] },
+		["cleared", "active returned"],
+		"done",
+		2,
+	],
+	[
+		"finds it again, with no acknowledgement",
+		{ active: [{ ...ACTIVE, returns: true }], clears: { active: "quiet" } },
+		["cleared", "active returned"],
+		"done",
+		2,
+	],
+	[
+		"keeps a stored copy of the active code",
+		{ stored: [STORED, ACTIVE], clears: { stored: "refuse" } },
+		["previous", "previous"],
+		"partial",
+		3,
+	],
+])("a module that %s", async (_name, script, [stored, active], result, sends) => {
+	const bay = await engineBay(script);
+	await bay.run(bay.scanner.clear());
+	expect(codesByAddress(bay.scanner.record())).toEqual({
+		0: [`SPN 100 FMI 1 ${stored}`, `SPN 110 FMI 3 ${active}`],
+	});
+	expect(bay.scanner.record().modules[0].clear).toBe(result);
+	expect(clearsSent(bay)).toHaveLength(sends);
+});
+
+test("a cleared code that is active again later has returned", async () => {
+	const bay = await engineBay({ addressedOnly: true });
+	await bay.run(bay.scanner.clear());
+	bay.emit("CAN1", "18FECA00#04FF6E000301FFFF");
+	await bay.wait(100);
+	expect(codesByAddress(bay.scanner.record())[0]).toContain("SPN 110 FMI 3 active returned");
+});
+
+test("a module that never answered is not called cleared", async () => {
+	const bay = await engineBay({ mute: true });
+	await bay.run(bay.scanner.clear());
+	expect(bay.scanner.record().modules[0].clear).toBe("unconfirmed");
+});
+
+test.each([
+	[
+		"J1939",
+		{
+			CAN1: can(
+				250000,
+				{ address: 0, active: [ACTIVE], values: PARKED },
+				{ address: 23, values: { spn84: 3 } },
+			),
+		},
+	],
+	[
+		"J1708",
+		{
+			CAN1: can(250000, { address: 0, active: [ACTIVE] }),
+			J1708: can(9600, { address: 128, values: { pid84: 1.5 } }),
+		},
+	],
+])("a truck that moves by any module's %s speed is not cleared", async (_name, truck) => {
+	const bay = await readBay({ truck });
+	await expect(bay.run(bay.scanner.clear())).rejects.toThrow(
+		"The truck is moving. Stop before clearing codes.",
+	);
+	expect(clearsSent(bay)).toEqual([]);
+	expect(bay.scanner.record().clears).toEqual([]);
+});
+
+test("J1587's road speed FF is no speed", async () => {
+	const bay = await readBay({
+		truck: { J1708: can(9600, { address: 136, values: { pid84: 127.5, pid190: 650 } }) },
+	});
+	expect(await bay.run(bay.scanner.checkBeforeClear())).toEqual({ speedKmh: null, rpm: 650 });
+});
+
+test("the codes are saved before anything is sent, and a failed save stops the clear", async () => {
+	const saved = [];
+	const save = async (record) => {
+		saved.push({ record, sent: clearsSent(bay) });
+		if (saved.length === 1) throw new Error("Disk full.");
+	};
+	const bay = await engineBay({}, { save });
+	await expect(bay.run(bay.scanner.clear())).rejects.toThrow("nothing was cleared. Disk full.");
+	expect(bay.scanner.record().clears).toEqual([]);
+	await bay.run(bay.scanner.clear());
+	expect(saved[1]).toMatchObject({
+		sent: [],
+		record: {
+			clears: [
+				{ modules: [{ result: "unconfirmed", codes: [{ status: "active" }, { status: "previous" }] }] },
+			],
+		},
+	});
+});
+
+test("a link lost straight after the clear confirms nothing and loses nothing", async () => {
+	const bay = await engineBay({});
+	bay.scanner.onStatus(({ activity }) => {
+		if (activity?.phase !== "reading" || bay.source.away) return;
+		bay.source.away = true;
+		bay.source.drop();
+	});
+	await expect(bay.run(bay.scanner.clear())).rejects.toThrow("link to the adapter was lost");
+	expect(bay.scanner.record().modules[0]).toMatchObject({ clear: "unconfirmed", codes: { length: 2 } });
+	expect(codesByAddress(bay.scanner.record())[0].join()).not.toMatch("cleared");
+});
+
+test("J1708 modules each get PID 195", async () => {
+	const modules = [
+		{
+			address: 128,
+			active: [
+				{ pid: 100, fmi: 1 },
+				{ pid: 111, fmi: 3, returns: true },
+			],
+			stored: [{ sid: 1, fmi: 5 }],
+		},
+		{
+			address: 136,
+			active: [
+				{ sid: 4, fmi: 5 },
+				{ sid: 3, fmi: 5 },
+			],
+			clears: { active: "ignore" },
+		},
+	];
+	const bay = await readBay({ truck: { J1708: can(9600, ...modules) } });
+	await bay.run(bay.scanner.clear());
+	expect(clearsSent(bay)).toEqual(["ACC3038000A0", "ACC3038800A0"]);
+	expect(codesByAddress(bay.scanner.record())).toEqual({
+		128: ["PID 100 FMI 1 cleared", "PID 111 FMI 3 active returned", "SID 1 FMI 5 cleared"],
+		136: ["SID 3 FMI 5 active", "SID 4 FMI 5 active"],
+	});
+	expect(bay.scanner.record().modules.map(({ clear }) => clear)).toEqual(["done", "unconfirmed"]);
+});

@@ -1,0 +1,200 @@
+import { parameterById } from "../../catalog/parameters.js";
+import routines from "../../catalog/routines.json" with { type: "json" };
+import { readBay } from "../../testing/bay.js";
+import { CAN_DIALECTS } from "../../testing/emulators/rig.js";
+import { can, codesByAddress } from "../../testing/trucks.js";
+import { routineById, routinesFor } from "./offer.js";
+
+const [PRESS, RELEASE] = ["18E000F9#FFFFFFFFFFF7FFFF", "18E000F9#FFFFFFFFFFF3FFFF"];
+const IDLING = { spn84: 0, spn190: 650, spn3700: 0, spn3719: 90, spn244: 120, spn110: 85 };
+
+const engineBay = async (script = {}, options = {}) => {
+	const engine = {
+		address: 0,
+		component: "CMMNS*X15*1*",
+		service: "obey",
+		active: [{ spn: 110, fmi: 3 }],
+		values: IDLING,
+		...script,
+	};
+	const bay = await readBay({ truck: { CAN1: can(250000, engine) }, ...options });
+	const start = (routineId, choice) =>
+		bay.scanner.runRoutine({ routineId, ticked: routineById(routineId).preconditions, ...choice });
+	const lastRun = () => bay.scanner.record().runs.at(-1);
+	return {
+		...bay,
+		start,
+		lastRun,
+		perform: (routineId, choice) => bay.run(start(routineId, choice)).then(lastRun),
+		commands: () => bay.sent().filter((text) => !/^1[8C]E[ACE]/.test(text)),
+	};
+};
+
+test("every bundled step is well formed", () => {
+	const steps = routines.flatMap((routine) => routine.steps);
+	for (const {
+		label,
+		send,
+		expect: reply,
+		refusals = {},
+		show = [],
+		until,
+		timeoutMs,
+		parked,
+		readCodes,
+	} of steps) {
+		expect(label).toBeTruthy();
+		if (send) expect(send).toMatch(/^\d+:( [0-9A-F]{2}){1,8}$/);
+		for (const pattern of [reply, ...Object.keys(refusals)].filter(Boolean))
+			expect(pattern).toMatch(/^\d+:( ([0-9A-F]{2}|xx)){1,8}$/);
+		for (const id of [...show, until?.parameter].filter(Boolean))
+			expect(parameterById(id).protocol).toBe("J1939");
+		if (!parked && !readCodes) expect(timeoutMs).toBeGreaterThan(0);
+	}
+});
+
+test.each([
+	["the make code", { protocol: "J1939-CAN1", make: "PCAR" }, "Mack", "PACCAR"],
+	["the picker, with no make", { protocol: "J1939-CAN1", make: null }, "Mack", "Mack"],
+	["nothing, for another make", { protocol: "J1939-CAN1", make: "ISUZU" }, null, null],
+	["nothing, on J1708 alone", { protocol: "J1708", address: 128, make: "CMMNS" }, "Cummins", null],
+	["nothing, for a cab's make", { protocol: "J1939-CAN1", address: 33, make: "PACCR" }, null, null],
+])("the family comes from %s", (_name, module, vehicleEngine, family) => {
+	const offer = routinesFor({ modules: [{ address: 0, ...module }], vehicleEngine, demo: false });
+	expect([offer.family, offer.runnable.length, offer.needMakersTool.length]).toEqual(
+		family ? [family, 4, 4] : [null, 0, 0],
+	);
+});
+
+test.each(routines.filter(({ makersTool }) => makersTool).map(({ id }) => id))(
+	"%s cannot send to a real transport",
+	async (routineId) => {
+		const bay = await engineBay({ component: "DEMO*Demo engine*1*" });
+		for (const vehicleEngine of ["Demo", "Cummins"])
+			await expect(bay.perform(routineId, { vehicleEngine })).rejects.toThrow("not for this engine");
+		expect(bay.commands()).toEqual([]);
+	},
+);
+
+test("a routine needs every precondition, and its turn", async () => {
+	const bay = await engineBay();
+	await expect(bay.perform("trip-reset", { ticked: ["The key is on"] })).rejects.toThrow(
+		"Tick every precondition",
+	);
+	const first = bay.start("forced-regen");
+	await expect(bay.start("trip-reset")).rejects.toThrow("job in progress");
+	await bay.run(first);
+	expect(bay.scanner.record().runs).toHaveLength(1);
+});
+
+describe("trip reset", () => {
+	test.each(CAN_DIALECTS)("succeeds through %s", async (dialect) => {
+		const bay = await engineBay({}, { dialect });
+		expect(await bay.perform("trip-reset")).toMatchObject({
+			state: "success",
+			log: expect.arrayContaining([{ paramId: "spn244", value: 0, state: "ok" }]),
+		});
+		expect(bay.commands()).toEqual(["1CDE00F9#FDFFFFFFFFFFFFFF"]);
+	});
+
+	test.each([
+		["refuse", "The engine refused the reset."],
+		[undefined, "The engine did not answer within 1.25 s."],
+	])("fails with a reason (engine: %s)", async (service, message) => {
+		expect(await (await engineBay({ service })).perform("trip-reset")).toMatchObject({
+			state: "failed",
+			message,
+		});
+	});
+});
+
+describe("forced regeneration", () => {
+	test.each(CAN_DIALECTS)(
+		"holds the switch until the engine says so, then releases it (%s)",
+		async (dialect) => {
+			const bay = await engineBay({}, { dialect });
+			expect((await bay.perform("forced-regen")).state).toBe("success");
+			expect(bay.commands().slice(-2)).toEqual([PRESS, RELEASE]);
+		},
+	);
+
+	test("gives the inhibit reasons if it does not start, and pauses live polling meanwhile", async () => {
+		const bay = await engineBay({ values: { ...IDLING, spn3703: 1 } });
+		bay.scanner.watchValues({ pollMs: 200, pinned: [] });
+		expect(await bay.perform("forced-regen")).toMatchObject({
+			state: "failed",
+			message: expect.stringContaining("the inhibit switch is on"),
+		});
+		expect(bay.sent().slice(bay.sent().indexOf(PRESS))).toEqual([...Array(15).fill(PRESS), RELEASE]);
+	});
+
+	test.each([
+		[{ ...IDLING, spn84: 1 }, "The truck is moving"],
+		[{ spn190: 650 }, "Road speed could not be measured"],
+	])("sends nothing unless road speed is measured as zero", async (values, reason) => {
+		const bay = await engineBay({ values });
+		expect(await bay.perform("forced-regen")).toMatchObject({
+			state: "failed",
+			message: expect.stringContaining(reason),
+		});
+		expect(bay.commands()).toEqual([]);
+	});
+
+	test.each([
+		["the user aborts", ({ scanner }) => scanner.abortRoutine()],
+		["the session ends", ({ scanner }) => scanner.close()],
+		["the link drops and comes back", ({ source }) => source.drop()],
+	])("is aborted, and the switch released, when %s", async (_name, interrupt) => {
+		const bay = await engineBay({ service: "refuse" });
+		const running = bay.start("forced-regen");
+		await bay.wait(4000);
+		interrupt(bay);
+		await bay.run(running);
+		expect(bay.lastRun()).toMatchObject({
+			state: "aborted",
+			message: expect.stringContaining("Re-check the vehicle"),
+		});
+		expect(bay.commands().slice(-2)).toEqual([PRESS, RELEASE]);
+	});
+});
+
+describe("clearing manufacturer codes", () => {
+	test("saves first, and judges by a fresh read", async () => {
+		const save = jest.fn(async () => expect(bay.commands()).toEqual([]));
+		const bay = await engineBay({}, { save });
+		expect((await bay.perform("clear-maker-codes")).state).toBe("success");
+		expect(save).toHaveBeenCalledTimes(1);
+		expect(bay.commands()).toEqual(["18DA00F9#0414FFFFFFFFFFFF"]);
+		expect(codesByAddress(bay.scanner.record())).toEqual({ 0: ["SPN 110 FMI 3 cleared"] });
+	});
+
+	test.each([
+		["the engine refuses", { service: "refuse" }, {}, "conditions are not right", 1],
+		["the truck moves", { values: { spn84: 30 } }, {}, "The truck is moving.", 0],
+		["saving fails", {}, { save: () => Promise.reject(new Error("Disk full.")) }, "nothing was cleared", 0],
+	])("fails, with the code kept, when %s", async (_name, script, options, reason, sends) => {
+		const bay = await engineBay(script, options);
+		expect(await bay.perform("clear-maker-codes")).toMatchObject({
+			state: "failed",
+			message: expect.stringContaining(reason),
+		});
+		expect(bay.commands()).toHaveLength(sends);
+		expect(codesByAddress(bay.scanner.record())).toEqual({ 0: ["SPN 110 FMI 3 active"] });
+	});
+});
+
+test("the engine-running check only reads, and needs an idling engine", async () => {
+	const bay = await engineBay();
+	const { state, log } = await bay.perform("engine-running-check");
+	expect(state).toBe("success");
+	expect(log).toEqual(
+		expect.arrayContaining([
+			{ text: "Active in the engine: SPN 110 FMI 3" },
+			{ paramId: "spn110", value: 85, state: "ok" },
+		]),
+	);
+	expect(bay.commands()).toEqual([]);
+	expect((await (await engineBay({ values: { spn190: 0 } })).perform("engine-running-check")).state).toBe(
+		"failed",
+	);
+});

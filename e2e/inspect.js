@@ -1,0 +1,43 @@
+import assert from "node:assert/strict";
+import axe from "axe-core";
+
+const SETTLE_MS = 450;
+
+const findLayoutFaults = () => {
+	const shown = (selector) =>
+		[...document.querySelectorAll(selector)].filter((element) => element.checkVisibility());
+	const name = (element) => element.ariaLabel ?? element.textContent;
+	const small = shown(
+		"button, a, input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox]",
+	).filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < 44);
+	// A header's title is the platform's own, and ends in an ellipsis.
+	const clipped = shown("div[dir=auto]:not(h1)").filter(
+		(element) =>
+			element.scrollWidth > element.clientWidth + 1 ||
+			element.getBoundingClientRect().right > window.innerWidth + 1,
+	);
+	return [
+		...small.map((each) => `too small: ${name(each)}`),
+		...clipped.map((each) => `clipped: ${name(each)}`),
+	];
+};
+
+/** Returns `look(name)`, which saves a screenshot and fails on a serious axe fault, a small target or clipped text. */
+export const inspector = (page, variant) => {
+	const faults = [];
+	const look = async (name) => {
+		await page.waitForTimeout(SETTLE_MS);
+		await page.screenshot({ path: `e2e/shots/${variant}/${name}.png` });
+		await page.evaluate(axe.source);
+		const { violations } = await page.evaluate(() =>
+			window.axe.run({ iframes: false, resultTypes: ["violations"] }),
+		);
+		const serious = violations.filter(({ impact }) => ["serious", "critical"].includes(impact));
+		const found = [
+			...serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
+			...(await page.evaluate(findLayoutFaults)),
+		];
+		faults.push(...found.map((fault) => `${name}: ${fault}`));
+	};
+	return { look, assertSound: () => assert.deepEqual(faults, []) };
+};

@@ -1,0 +1,140 @@
+import { screen } from "@testing-library/react-native";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { openSettings } from "expo-linking";
+import { PermissionsAndroid, Platform } from "react-native";
+import {
+	goBack,
+	plugInWican,
+	restartApp,
+	see,
+	shows,
+	startApp,
+	startDetection,
+	startSession,
+	stored,
+	tap,
+	wait,
+} from "../testing/app.js";
+import { radio } from "../testing/fakeBluetooth.js";
+import { can, FOUR_MODULES } from "../testing/trucks.js";
+
+const truck = { CAN1: can(250000, ...FOUR_MODULES) };
+
+const openAdapterScreen = async () => {
+	await startApp();
+	await tap("Connect");
+};
+
+afterEach(() => jest.restoreAllMocks());
+
+test("Acceptance 3: with the permission denied, Adapter explains and offers the settings", async () => {
+	radio.state = "Unauthorized";
+	await openAdapterScreen();
+	await see(/needs the Bluetooth permission/);
+	await tap("Open system settings");
+	expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+	[30, ["ACCESS_FINE_LOCATION"], /needs the Location permission/],
+	[31, ["BLUETOOTH_SCAN", "BLUETOOTH_CONNECT"], /needs the Bluetooth permission/],
+])("Android API %i is asked for %s alone", async (version, names, explanation) => {
+	await startApp();
+	jest.replaceProperty(Platform, "OS", "android");
+	jest.spyOn(Platform, "Version", "get").mockReturnValue(version);
+	const request = jest
+		.spyOn(PermissionsAndroid, "requestMultiple")
+		.mockResolvedValue({ any: "never_ask_again" });
+	await tap("Connect");
+	await see(explanation);
+	expect(request).toHaveBeenCalledWith(names.map((name) => `android.permission.${name}`));
+	expect(radio.scanning).toBe(false);
+});
+
+test("with the radio off it prompts, and Retry then finds the adapter", async () => {
+	radio.state = "PoweredOff";
+	plugInWican(truck);
+	await openAdapterScreen();
+	await see("Turn on Bluetooth");
+	radio.state = "PoweredOn";
+	await tap("Retry");
+	expect(screen.getByRole("button", { name: /WiC_1a2b/ })).toHaveTextContent(/-61 dBm/);
+});
+
+test("with Location off on an old Android it says so", async () => {
+	radio.scanError = { errorCode: 601 };
+	await openAdapterScreen();
+	expect(shows("Turn on Location")).toBe(true);
+});
+
+test("a release offers no demo truck, and a scan that finds nothing times out into Error", async () => {
+	jest.replaceProperty(global, "__DEV__", false);
+	await openAdapterScreen();
+	expect([shows("Scanning"), shows(/Demo/)]).toEqual([true, false]);
+	await see(/No adapter found/, 11000);
+	expect([shows("Error"), shows("Retry"), radio.scanning]).toEqual([true, true, false]);
+});
+
+test("a connection that hangs times out into Error with a retry", async () => {
+	plugInWican(truck).hangs = true;
+	await openAdapterScreen();
+	await tap(/WiC_1a2b/);
+	await see(/did not answer in time/, 41000);
+	expect([shows("Error"), shows("Retry")]).toEqual([true, true]);
+});
+
+test("it shows the firmware and each channel, and the last adapter reconnects in one tap", async () => {
+	plugInWican(truck);
+	await openAdapterScreen();
+	await tap(/WiC_1a2b/);
+	await see("SLCAN V2011");
+	expect(screen.getAllByText("Not on this adapter")).toHaveLength(3);
+	await restartApp();
+	radio.devices = [];
+	plugInWican(truck);
+	await tap("Reconnect to WiC_1a2b");
+	await see("SLCAN V2011");
+	expect(radio.scanning).toBe(false);
+});
+
+test("a session outlives a short drop, and ends with its data kept after 10 s out of reach", async () => {
+	const device = plugInWican(truck);
+	await startSession(/WiC_1a2b/);
+	expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+	radio.drop(device);
+	await see("Link lost");
+	await wait(12000);
+	expect([shows("Link lost"), stored("sessions")[0].state]).toEqual([false, "active"]);
+
+	radio.drop(Object.assign(device, { away: true }));
+	await wait(9500);
+	expect(stored("sessions")[0].state).toBe("active");
+	await see(/so the session ended/, 1500);
+	await wait(100);
+	expect([shows("SPN 110 FMI 3"), shows("Clear codes")]).toEqual([true, false]);
+	expect(stored("sessions")).toMatchObject([{ state: "ended", demo: false, modules: { length: 4 } }]);
+	expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+	expect(device.rig.complaints).toEqual([]);
+});
+
+test("Acceptance 4: with J1939 on CAN2 only, only J1939-CAN2 is present", async () => {
+	await startApp();
+	await startDetection(/CAN2 only/);
+	await wait(7000);
+	expect(screen.getAllByText("Present")).toHaveLength(1);
+	expect(screen.root).toHaveTextContent(/J1939-CAN2Read at 500 kbit\/s\W*Present/);
+	expect(screen.getAllByText("Nothing heard")).toHaveLength(3);
+	expect(stored("sessions")[0].protocols).toEqual(["J1939-CAN2"]);
+});
+
+test("with the key off, detection says so, can be retried, and the session has failed", async () => {
+	const message = "No vehicle network found — check the key is on and the cable is seated.";
+	await startApp();
+	await startDetection(/key off/);
+	await see(message);
+	await tap("Retry");
+	expect(shows(message)).toBe(false);
+	await see(message);
+	await goBack();
+	expect(stored("sessions")).toMatchObject([{ state: "failed", endedAt: expect.any(Number) }]);
+});

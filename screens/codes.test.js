@@ -1,0 +1,172 @@
+import { screen } from "@testing-library/react-native";
+import { File } from "expo-file-system";
+import { printAsync } from "expo-print";
+import { isAvailableAsync, shareAsync } from "expo-sharing";
+import {
+	goBack,
+	plugInWican,
+	see,
+	shows,
+	startSession,
+	stored,
+	storedFiles,
+	tap,
+	type,
+	wait,
+} from "../testing/app.js";
+import { database } from "../testing/fakeDatabase.js";
+import { can, PARKED } from "../testing/trucks.js";
+
+const TWO_CODES = [
+	{ spn: 110, fmi: 3, count: 5, lamps: ["amberWarn"], returns: true },
+	{ spn: 3251, fmi: 0, count: 2 },
+];
+
+const sessionWithEngine = async (script) => {
+	const device = plugInWican({
+		CAN1: can(250000, { address: 0, active: TWO_CODES, values: PARKED, ...script }),
+	});
+	await startSession(/WiC_1a2b/);
+	return { clearsSent: () => device.rig.sent.filter(({ data }) => data[0] === 0xd3).length };
+};
+
+const card = (name) => screen.getByRole("button", { name });
+
+afterEach(() => jest.restoreAllMocks());
+
+test("Acceptance 5: the bytes 6E 00 03 05 show as SPN 110, FMI 3, occurrence 5, active", async () => {
+	await startSession(/CAN2 only/);
+	expect(stored("sessions")[0].modules[0].codes[0].raw).toBe("6E 00 03 05");
+	expect(card(/SPN 110 FMI 3/)).toHaveTextContent(
+		/Coolant temperature.*Voltage high.*Active.*Occurrences: 5/,
+	);
+	expect(screen.getByLabelText("Module lamps: Amber warning")).toBeOnTheScreen();
+});
+
+test("Acceptance 6: after a confirmed clear, one code is cleared and one is active and returned", async () => {
+	const { clearsSent } = await sessionWithEngine();
+	await tap("Clear codes");
+	await see("The engine must be off and the key on.");
+	expect(shows(/reaches every module.*repairs nothing.*emissions readiness/)).toBe(true);
+	await tap("Cancel");
+	expect(clearsSent()).toBe(0);
+
+	await tap("Clear codes");
+	await tap("Clear now");
+	await see("Reading the codes again…");
+	await see(/Engine: 1 cleared, 1 returned\./);
+	expect(card(/SPN 3251 FMI 0/)).toHaveTextContent(/Cleared/);
+	expect(card(/SPN 110 FMI 3/)).toHaveTextContent(/Active, returned/);
+});
+
+test.each([
+	[{ spn84: 40 }, "The truck is moving. Stop before clearing codes.", false],
+	[{ spn84: 0, spn190: 650 }, /The engine is running/, true],
+	[{ spn110: 80 }, /Road speed is unknown/, true],
+])("with %j, Clear codes says %s", async (values, words, asks) => {
+	await sessionWithEngine({ values });
+	await tap("Clear codes");
+	await see(words);
+	expect(shows("Clear now")).toBe(asks);
+});
+
+test("if saving fails, that is shown and nothing is cleared, until saving works again", async () => {
+	const { clearsSent } = await sessionWithEngine();
+	// redux-persist logs each failed write.
+	jest.spyOn(console, "error").mockImplementation(() => {});
+	const failing = jest.spyOn(database, "multiSet").mockRejectedValue(new Error("Disk full."));
+	await tap("Clear codes");
+	await tap("Clear now");
+	await see(/nothing was cleared\. Disk full\./);
+	expect([clearsSent(), shows("Not saved yet")]).toEqual([0, true]);
+	failing.mockRestore();
+	await wait(3500);
+	expect(shows("Not saved yet")).toBe(false);
+});
+
+test("the worst lamp comes first, and a silent module is named", async () => {
+	await startSession(/derated truck/);
+	expect(
+		screen
+			.getAllByRole("heading")
+			.map(({ props }) => props.children)
+			.slice(0, 2),
+	).toEqual(["Red stop", "Engine"]);
+	expect(card(/Did not answer/)).toHaveTextContent(/Engine brake/);
+	expect(card(/No trouble codes reported\./)).toHaveTextContent(/Transmission/);
+});
+
+test("silence is never shown as no codes", async () => {
+	await sessionWithEngine({ mute: true });
+	expect([shows("Engine did not answer"), shows("No trouble codes reported."), shows("Clear codes")]).toEqual(
+		[true, false, false],
+	);
+});
+
+test("a healthy truck says so", async () => {
+	await startSession(/healthy truck/);
+	expect([shows("No trouble codes reported."), shows("Did not answer"), shows(/safe/i)]).toEqual([
+		true,
+		false,
+		false,
+	]);
+});
+
+test("an older truck's J1708 codes are read", async () => {
+	await startSession(/J1708 truck/);
+	expect(card(/PID 100 FMI 1/)).toHaveTextContent(/Too low.*Active/);
+	expect(card(/SID 1 FMI 5/)).toHaveTextContent(/Previously active.*unknown/);
+});
+
+describe("the report", () => {
+	const build = async () => {
+		await tap("Report");
+		await tap("Build report");
+	};
+
+	test("Acceptance 9: Share offers an HTML file with the codes table", async () => {
+		await startSession(/CAN2 only/, { Label: "../Unit <12>" });
+		await tap("Notes");
+		await type("Session notes", "Harness chafed");
+		await tap("Done");
+		await tap("Report");
+		await tap("Components", "checkbox");
+		await tap("Build report");
+		await tap("Share");
+
+		const [uri, { mimeType }] = shareAsync.mock.calls[0];
+		const html = await new File(uri).text();
+		expect([uri, mimeType]).toEqual([
+			expect.stringMatching(/\/reports\/[\w-]+\/Report-Unit-12-2026-01-05-1\.html$/),
+			"text/html",
+		]);
+		expect(html).toMatch(/<table class="codes">.*SPN 110 FMI 3.*Harness chafed/s);
+		expect(html).not.toMatch("Components");
+		expect(uri).toContain(stored("sessions")[0].reports[0].filePath);
+		await tap("Print");
+		expect(printAsync).toHaveBeenCalledWith({ html });
+	});
+
+	test("unavailable sharing is said, and a cancelled print is no error", async () => {
+		await startSession(/CAN2 only/);
+		await build();
+		isAvailableAsync.mockResolvedValue(false);
+		await tap("Share");
+		expect(shows("Sharing is not available on this device.")).toBe(true);
+		printAsync.mockRejectedValue(new Error("Printing did not complete"));
+		await tap("Print");
+		expect(shows(/Printing/)).toBe(false);
+	});
+
+	test("a failed write shows the error and keeps the session", async () => {
+		await startSession(/CAN2 only/);
+		jest.spyOn(File.prototype, "create").mockImplementation(() => {
+			throw new Error("No space left");
+		});
+		await build();
+		expect(shows(/No space left/)).toBe(true);
+		expect([storedFiles(), stored("sessions")[0].reports]).toEqual([[], []]);
+		await goBack();
+		expect(shows("SPN 110 FMI 3")).toBe(true);
+	});
+});

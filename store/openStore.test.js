@@ -1,0 +1,210 @@
+import fc from "fast-check";
+import { createConnection } from "../context/connection.js";
+import { buildReport, SECTION_NAMES } from "../report/report.js";
+import { radio } from "../testing/fakeBluetooth.js";
+import { createDatabase } from "../testing/fakeDatabase.js";
+import { fleetRows } from "../testing/history.js";
+import { systemClock } from "../utils/clock.js";
+import { deleteAllData, deleteSession, deleteVehicle } from "./files.js";
+import version1 from "./fixtures/version1.json" with { type: "json" };
+import { MIGRATIONS, rowFormat } from "./format.js";
+import { openStore, saveNow } from "./openStore.js";
+import { sessionChanged } from "./sessions.js";
+import { vehicleSaved } from "./vehicles.js";
+
+const FLEET = fleetRows({ vehicles: 2, sessions: 4 });
+const VERSION_1_ROWS = Object.entries(version1).map(([key, row]) => [key, JSON.stringify(row)]);
+
+const wait = (ms = 100) => jest.advanceTimersByTimeAsync(ms);
+const settle = async (promise, ms) => (await Promise.all([promise, wait(ms)]))[0];
+const open = (db, format) => settle(openStore(db, format));
+const reopen = async (db) => (await open(createDatabase(db.rows))).getState();
+const writesOf = (db) => {
+	const writes = [];
+	db.onWrite = (key, text) => writes.push([key, text?.length]);
+	return writes;
+};
+
+beforeEach(() => {
+	jest.useFakeTimers();
+	// redux-persist logs each failure that these tests inject.
+	for (const level of ["error", "log"]) jest.spyOn(console, level).mockImplementation(() => {});
+});
+afterEach(() => jest.clearAllTimers());
+
+test("version 1 opens whole, and opening it changes nothing", async () => {
+	const db = createDatabase(VERSION_1_ROWS);
+	const writes = writesOf(db);
+	const state = (await open(db)).getState();
+	for (const [key, { record }] of Object.entries(version1)) {
+		const [, slice, id] = key.split("/");
+		expect({ record: state[slice][id] }).toMatchObject({ record });
+	}
+	const [[session], [vehicle]] = [state.sessions, state.vehicles].map(Object.values);
+	const html = buildReport({
+		session,
+		vehicle,
+		sections: Object.keys(SECTION_NAMES),
+		units: "metric",
+		createdAt: 0,
+	});
+	expect(html).toMatch(/Kenworth T680.*Active, returned.*Snapshots.*Reset trip data.*Harness chafed/s);
+	expect([state.health.badRows, writes]).toEqual([0, []]);
+});
+
+test("a migration upgrades rows as they load, and one that throws loses nothing", async () => {
+	const db = createDatabase(FLEET);
+	const migrate = (slice, record) => {
+		if (record.id === "s1") throw new Error("A bug");
+		return slice === "vehicles" ? { ...record, fleet: "main" } : record;
+	};
+	const store = await open(db, rowFormat([...MIGRATIONS, migrate]));
+	store.dispatch(vehicleSaved({ id: "v0", make: "Mack" }));
+	await wait();
+	expect(JSON.parse(db.rows.get("telltale/vehicles/v0"))).toMatchObject({
+		version: MIGRATIONS.length + 2,
+		record: { fleet: "main", make: "Mack" },
+	});
+	expect([store.getState().health.badRows, [...db.rows].slice(1)]).toEqual([1, FLEET.slice(1)]);
+});
+
+test("data from a newer version is refused untouched", async () => {
+	const rows = [...FLEET, ["telltale/trailers/t1", '{"version":99,"record":{}}']];
+	const db = createDatabase(rows);
+	await expect(open(db)).rejects.toThrow("newer version of the app");
+	await wait(10000);
+	expect([...db.rows]).toEqual(rows);
+});
+
+test.each(["getAllKeys", "multiGet"])("after a failed %s nothing is written", async (call) => {
+	const db = createDatabase(FLEET);
+	jest.spyOn(db, call).mockRejectedValueOnce(new Error("Locked"));
+	await expect(open(db)).rejects.toThrow("Locked");
+	await wait(10000);
+	expect([...db.rows]).toEqual(FLEET);
+});
+
+test("a slow read is waited for", async () => {
+	const db = createDatabase(FLEET);
+	const { multiGet } = db;
+	db.multiGet = (keys) => new Promise((resolve) => setTimeout(() => resolve(multiGet(keys)), 60000));
+	const store = await settle(openStore(db), 61000);
+	expect([Object.keys(store.getState().sessions).length, [...db.rows]]).toEqual([4, FLEET]);
+});
+
+test.each(['{"version":1,"rec', "", "null", '{"version":1,"record":{"id":"s0"}}', '{"record":1}'])(
+	"the unreadable row %j stays while the rest loads",
+	async (text) => {
+		const db = createDatabase([...FLEET, ["telltale/sessions/s0", text], ["another-app", "x"]]);
+		const store = await open(db);
+		await settle(store.dispatch(deleteSession("s1")));
+		expect([store.getState().health.badRows, Object.keys(store.getState().sessions)]).toEqual([
+			1,
+			["s2", "s3"],
+		]);
+		expect(db.rows.get("telltale/sessions/s0")).toBe(text);
+	},
+);
+
+test("a failed write is shown, and tried again with no further change", async () => {
+	const db = createDatabase(FLEET);
+	const store = await open(db);
+	const failing = jest.spyOn(db, "multiSet").mockRejectedValue(new Error("Disk full"));
+	store.dispatch(sessionChanged("s0", { notes: "Kept" }));
+	await expect(store.dispatch(saveNow())).rejects.toThrow("Disk full");
+	await wait(7000);
+	expect(store.getState().health.writeError).toBe("Disk full");
+	failing.mockRestore();
+	await wait(3100);
+	expect([store.getState().health.writeError, (await reopen(db)).sessions.s0.notes]).toEqual([null, "Kept"]);
+});
+
+test("a row that a failed write did store is still removed when it is deleted", async () => {
+	const db = createDatabase();
+	const store = await open(db);
+	db.onWrite = jest.fn().mockImplementationOnce(() => {
+		throw new Error("Disk full");
+	});
+	store.dispatch(vehicleSaved({ id: "v", label: "Unit" }));
+	await wait();
+	await settle(store.dispatch(deleteVehicle("v")));
+	expect(db.rows.size).toBe(0);
+});
+
+test("one edit writes the same bytes with 5 sessions and with 1,000", async () => {
+	const edit = async (sessions) => {
+		const db = createDatabase(fleetRows({ vehicles: 5, sessions }));
+		const store = await open(db);
+		const writes = writesOf(db);
+		store.dispatch(sessionChanged("s3", { notes: "One edit" }));
+		await wait();
+		return writes;
+	};
+	const few = await edit(5);
+	expect([few.length, await edit(1000)]).toEqual([1, few]);
+});
+
+test("a write queued behind Delete all data brings nothing back", async () => {
+	const db = createDatabase(FLEET);
+	const store = await open(db);
+	const { multiRemove } = db;
+	db.multiRemove = async (keys) => {
+		store.dispatch(sessionChanged("s0", { notes: "Late" }));
+		await new Promise((resolve) => setTimeout(resolve, 50));
+		return multiRemove(keys);
+	};
+	const writes = writesOf(db);
+	await settle(store.dispatch(deleteAllData()), 1000);
+	expect([db.rows.size, writes.filter(([, length]) => length)]).toEqual([0, []]);
+});
+
+test("killed after any write of a read-and-clear session or its deletion, the history is consistent", async () => {
+	const property = fc.asyncProperty(
+		fc.constantFrom("demo-derated", "demo-j1708", "demo-half-duplex"),
+		fc.nat(400),
+		async (adapter, writeMs) => {
+			radio.reset(systemClock);
+			const db = createDatabase();
+			const kills = [];
+			db.onWrite = () => kills.push([...db.rows]);
+			const { multiSet } = db;
+			db.multiSet = (pairs) => new Promise((resolve) => setTimeout(() => resolve(multiSet(pairs)), writeMs));
+
+			const store = await open(db);
+			const connection = createConnection(store);
+			await settle(connection.connect(adapter), 500);
+			store.dispatch(vehicleSaved({ id: "v", label: "Unit" }));
+			const sessionId = await connection.startSession("v");
+			await wait(12000);
+			connection.activateSession();
+			const idsIn = (session) =>
+				session?.modules.flatMap(({ id, codes }) => codes.map((code) => `${id} ${code.id}`)) ?? [];
+			const found = idsIn(store.getState().sessions[sessionId]);
+			await settle(connection.getState().live.scanner.clear(), 15000);
+			await settle(connection.disconnect(), 2000);
+			await settle(store.dispatch(deleteVehicle("v")), 2000);
+
+			let known = [];
+			let sawCleared = false;
+			for (const rows of kills) {
+				const { sessions, vehicles, health } = await reopen({ rows });
+				const session = sessions[sessionId];
+				expect(health.badRows).toBe(0);
+				if (!session) continue;
+				expect([session.vehicleId in vehicles, session.state, session.endedAt >= session.startedAt]).toEqual([
+					true,
+					session.modules.length ? "ended" : "failed",
+					true,
+				]);
+				expect(idsIn(session)).toEqual(expect.arrayContaining(session.clears.length ? found : known));
+				known = idsIn(session);
+				const cleared = session.modules.some(({ codes }) => codes.some(({ status }) => status === "cleared"));
+				if (cleared)
+					expect(session.clears[0].modules.flatMap(({ codes }) => codes)).toHaveLength(found.length);
+				sawCleared ||= cleared;
+			}
+			expect([found.length > 3, known.length, sawCleared]).toEqual([true, found.length, true]);
+		},
+	);
+	await fc.assert(property, { numRuns: 6 });
+});

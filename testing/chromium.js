@@ -1,0 +1,79 @@
+import { once } from "node:events";
+import { existsSync } from "node:fs";
+import { createServer } from "node:http";
+import { delimiter, join } from "node:path";
+import { chromium } from "playwright-core";
+import sirv from "sirv";
+
+const findChromium = () => {
+	const onPath = process.env.PATH.split(delimiter).flatMap((folder) =>
+		["chromium", "chromium-browser", "google-chrome"].map((name) => join(folder, name)),
+	);
+	const found = process.env.CHROMIUM ?? onPath.find(existsSync);
+	if (!found) throw new Error("No Chromium on PATH. Install it, or set CHROMIUM to its path.");
+	return found;
+};
+
+/** Serves the web export in dist/ on this machine, and opens it in Chromium at phone size. */
+export const startChromium = async () => {
+	const server = createServer(sirv("dist")).listen(0, "127.0.0.1");
+	await once(server, "listening");
+	const origin = `http://127.0.0.1:${server.address().port}`;
+	const browser = await chromium.launch({ executablePath: findChromium() });
+
+	/** `errors` collects console errors; `outside` collects addresses of other hosts, which are never contacted. */
+	const openApp = async ({ width = 390, height = 844, colorScheme = "light", prepare } = {}) => {
+		const context = await browser.newContext({
+			viewport: { width, height },
+			colorScheme,
+			timezoneId: "America/Chicago",
+		});
+		const errors = [];
+		const outside = [];
+		await context.route(
+			(url) => url.origin !== origin,
+			(route) => {
+				outside.push(route.request().url());
+				return route.fulfill({ contentType: "text/html", body: "Stand-in page" });
+			},
+		);
+		const page = await context.newPage();
+		page.setDefaultTimeout(30000);
+		page.on("console", (message) => message.type() === "error" && errors.push(message.text()));
+		page.on("pageerror", (error) => errors.push(error.message));
+		await prepare?.(page);
+		await page.goto(origin);
+		const control = (name, role = "button") => page.getByRole(role, { name, exact: true }).last();
+		return {
+			page,
+			context,
+			errors,
+			outside,
+			control,
+			tap: (name, role) => control(name, role).click(),
+			type: (label, text) => control(label, "textbox").fill(text),
+			see: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+		};
+	};
+
+	return { openApp, stop: () => browser.close().finally(() => server.close()) };
+};
+
+/** From Home on a fresh install to the codes of a demo truck. `pause(name)` is called on each screen along the way. */
+export const readDemoTruck = async ({ tap, type, see }, truck, label, pause = async () => {}) => {
+	await tap("Connect");
+	await see("Demo: key off");
+	await pause("adapter-nearby");
+	await tap(truck);
+	await see("Firmware");
+	await pause("adapter-connected");
+	await tap("Choose a vehicle");
+	await see("Add your first vehicle.");
+	await pause("vehicles-empty");
+	await tap("Add vehicle");
+	await type("Label", label);
+	await tap("Save vehicle");
+	await see("Read at");
+	await pause("detection");
+	await tap("Start session");
+};

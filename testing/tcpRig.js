@@ -1,0 +1,25 @@
+import { once } from "node:events";
+import { createServer } from "node:net";
+import { systemClock } from "../utils/clock.js";
+import { startRig } from "./emulators/rig.js";
+
+/** A rig whose adapters listen on this machine's TCP ports, in real time. `args` are the options that `scan` needs. */
+export const serveRig = async (options) => {
+	const rig = startRig(systemClock, options);
+	const servers = [];
+	const args = [];
+	for (const [channel, adapter] of Object.entries(rig.adapters)) {
+		const server = createServer({ noDelay: true }, (socket) => {
+			socket.setEncoding("latin1").on("data", adapter.write).on("error", socket.destroy);
+			adapter.listen((text) => socket.writable && socket.write(text));
+		});
+		await once(server.listen(0, "127.0.0.1"), "listening");
+		servers.push(server);
+		args.push(`--${channel.toLowerCase()}`, `127.0.0.1:${server.address().port}`);
+	}
+	const stop = () => {
+		rig.stop();
+		servers.forEach((server) => server.close());
+	};
+	return { ...rig, args, stop };
+};

@@ -1,0 +1,120 @@
+import { execFile } from "node:child_process";
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { BUSY_BUS } from "../testing/emulators/rig.js";
+import { serveRig } from "../testing/tcpRig.js";
+import { can, codesByAddress, FOUR_MODULES, FOUR_MODULES_LEFT } from "../testing/trucks.js";
+
+const folder = mkdtempSync(join(tmpdir(), "truck-scan-"));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+const scan = (...args) =>
+	new Promise((resolve) =>
+		execFile("node", ["tools/scan.js", ...args], (error, out, message) =>
+			resolve({ code: error?.code ?? 0, out, message }),
+		),
+	);
+
+const scanRig = async (options, ...args) => {
+	const rig = await serveRig(options);
+	return { rig, ...(await scan(...rig.args, ...args).finally(rig.stop)) };
+};
+
+const fileWith = (name, text) => {
+	writeFileSync(join(folder, name), text);
+	return join(folder, name);
+};
+
+test("--demo --clear --report prints a table and writes the report", async () => {
+	const { code, out } = await scan("--demo", "--clear", "--report", join(folder, "demo.html"));
+	expect([code, out]).toEqual([
+		0,
+		expect.stringMatching(/SPN 110 FMI 3 +Active, returned.*Did not answer:\n +Engine brake/s),
+	]);
+	expect(readFileSync(join(folder, "demo.html"), "utf8")).toMatch(/Demo diagnostic report.*As found/s);
+});
+
+test("--replay --json prints only the result", async () => {
+	const file = fileWith(
+		"one.log",
+		"\ufeff(1.0) can1 18feca00#04ff6e000305ffff\r\n\r\n(1.1) can1 0cf00400#ffffff401fffffff\r\n",
+	);
+	const { out, message } = await scan("--replay", file, "--json");
+	expect(message).toBe("");
+	expect(JSON.parse(out)).toMatchObject({
+		protocols: ["J1939-CAN2"],
+		vin: null,
+		modules: [
+			{
+				address: 0,
+				name: "Engine",
+				clear: null,
+				codes: [
+					{
+						spn: 110,
+						fmi: 3,
+						occurrence: 5,
+						returned: false,
+						repairUrl: expect.stringContaining("q=SPN+110+FMI+3&"),
+					},
+				],
+			},
+		],
+		parameters: expect.arrayContaining([
+			expect.objectContaining({ protocol: "J1939-CAN2", address: 0, spn: 190, value: 1000, unit: "rpm" }),
+		]),
+	});
+});
+
+test.each([
+	[[], "Name one source."],
+	[["--demo", "--nope"], "--nope"],
+	[["--can1", "adapter"], "--can1 takes HOST:PORT"],
+	[["--replay", "x.log", "--clear"], "A replay only listens"],
+	[["--replay", join(folder, "missing.log")], "no such file"],
+	[["--replay", fileWith("notes.txt", "\nDear Sir\n")], "Line 2 is not a line of a recording"],
+	[["--demo", "--clear", "--report", join(folder, "no", "such.html")], "nothing was cleared"],
+])("a mistake is named on standard error (%#)", async (args, words) => {
+	const { code, out, message } = await scan(...args);
+	expect([code, out, message]).toEqual([1, "", expect.stringContaining(words)]);
+	expect(message).not.toMatch(/\n\s+at /);
+});
+
+test.concurrent.each(["slcan", "elm"])(
+	"over TCP, a busy truck behind a slow link is read and cleared (%s)",
+	async (dialect) => {
+		const options = {
+			truck: { CAN1: can(500000, ...FOUR_MODULES) },
+			dialects: { CAN1: dialect },
+			link: "slow",
+			traffic: BUSY_BUS,
+		};
+		const { rig, out, message } = await scanRig(options, "--clear", "--json");
+		expect([message, rig.complaints, rig.adapters.CAN1.isOnBus()]).toEqual(["", [], false]);
+		expect(codesByAddress(JSON.parse(out))).toEqual(FOUR_MODULES_LEFT);
+	},
+);
+
+test.concurrent.each([
+	["a silent bus", {}, { CAN1: "slcan", J1708: "j1708" }, "No vehicle network found"],
+	["a device that is no adapter", {}, { CAN2: "printer" }, "not a truck adapter"],
+	[
+		"a moving truck",
+		{ J1708: can(9600, { address: 128, values: { pid84: 40 } }) },
+		{ J1708: "j1708" },
+		"The truck is moving.",
+	],
+])("over TCP, %s is a failure", async (_name, truck, dialects, words) => {
+	expect(await scanRig({ truck, dialects }, "--clear")).toMatchObject({
+		code: 1,
+		out: "",
+		message: expect.stringContaining(words),
+	});
+});
+
+test("a port with nothing on it is named", async () => {
+	const rig = await serveRig({ truck: {}, dialects: { CAN1: "slcan" } });
+	rig.stop();
+	expect((await scan(...rig.args)).message).toMatch(`Could not connect to CAN1 at ${rig.args[1]}`);
+});
