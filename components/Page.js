@@ -32,7 +32,7 @@ export const ListPage = ({ footer, ...list }) => (
 	<>
 		<FlatList
 			{...SCROLLING}
-			initialNumToRender={8}
+			initialNumToRender={6}
 			maxToRenderPerBatch={4}
 			windowSize={5}
 			contentContainerStyle={useContentStyle(footer)}

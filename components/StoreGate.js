@@ -10,7 +10,7 @@ import { BarePage } from "./ScreenFrame.js";
 import { Waiting } from "./Waiting.js";
 
 const WithChosenTheme = ({ children }) => (
-	<PaletteChoice value={useSelector(selectSettings).theme}>{children}</PaletteChoice>
+	<PaletteChoice theme={useSelector(selectSettings).theme}>{children}</PaletteChoice>
 );
 
 /** Shows the app only once the stored data has loaded. */
@@ -32,14 +32,16 @@ export const StoreGate = ({ children }) => {
 			</Provider>
 		);
 	return (
-		<BarePage>
-			{isLoading ? (
-				<Waiting label="Opening your data…" />
-			) : (
-				<Callout title="Your data could not be opened" text={`${error.message}\nNothing has been changed.`}>
-					<ActionButton label="Retry" onPress={() => setResult({})} />
-				</Callout>
-			)}
-		</BarePage>
+		<PaletteChoice theme="system">
+			<BarePage>
+				{isLoading ? (
+					<Waiting label="Opening your data…" />
+				) : (
+					<Callout title="Your data could not be opened" text={`${error.message}\nNothing has been changed.`}>
+						<ActionButton label="Retry" onPress={() => setResult({})} />
+					</Callout>
+				)}
+			</BarePage>
+		</PaletteChoice>
 	);
 };

@@ -2,15 +2,19 @@ import { createContext, useContext } from "react";
 import { useColorScheme } from "react-native";
 import { PALETTES } from "./palettes.js";
 
-const ChosenTheme = createContext("system");
+const PaletteContext = createContext(PALETTES.light);
 
-/** Its value is the user's choice: "system", "light" or "dark". */
-export const PaletteChoice = ChosenTheme.Provider;
-
-export const usePalette = () => {
+/** `theme` is the user's choice: "system", "light" or "dark". */
+export const PaletteChoice = ({ theme, children }) => {
 	const system = useColorScheme();
-	return PALETTES[useContext(ChosenTheme)] ?? PALETTES[system] ?? PALETTES.light;
+	return (
+		<PaletteContext.Provider value={PALETTES[theme] ?? PALETTES[system] ?? PALETTES.light}>
+			{children}
+		</PaletteContext.Provider>
+	);
 };
+
+export const usePalette = () => useContext(PaletteContext);
 
 /** Turns `(palette) => StyleSheet` into a hook, so that colours live with the rest of a file's styles. */
 export const paletteStyles = (create) => {

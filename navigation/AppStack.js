@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
+import { useStore } from "react-redux";
 import { ScreenFrame } from "../components/ScreenFrame.js";
 import { usePalette } from "../context/PaletteContext.js";
 import { AdapterScreen } from "../screens/AdapterScreen.js";
@@ -12,7 +13,7 @@ import { RepairBrowserScreen } from "../screens/RepairBrowserScreen.js";
 import { ReportPreviewScreen } from "../screens/ReportPreviewScreen.js";
 import { ReportScreen } from "../screens/ReportScreen.js";
 import { RoutineScreen } from "../screens/RoutineScreen.js";
-import { SessionScreen } from "../screens/SessionScreen.js";
+import { sessionOptions, SessionScreen } from "../screens/SessionScreen.js";
 import { VehiclesScreen } from "../screens/VehiclesScreen.js";
 import { SettingsStack } from "./SettingsStack.js";
 import { stackOptions } from "./stackOptions.js";
@@ -28,6 +29,7 @@ const frame = ({ navigation, children }) => <ScreenFrame navigation={navigation}
 
 export const AppStack = () => {
 	const palette = usePalette();
+	const store = useStore();
 	return (
 		<NavigationContainer theme={navigationTheme(palette)} documentTitle={{ formatter: () => "Telltale" }}>
 			<StatusBar style={palette.dark ? "light" : "dark"} />
@@ -40,7 +42,11 @@ export const AppStack = () => {
 					options={({ route }) => ({ title: route.params?.picking ? "Which vehicle?" : "Vehicles" })}
 				/>
 				<Screen name="Detection" component={DetectionScreen} options={{ title: "Protocol detection" }} />
-				<Screen name="Session" component={SessionScreen} />
+				<Screen
+					name="Session"
+					component={SessionScreen}
+					options={({ route }) => sessionOptions(store.getState(), route.params)}
+				/>
 				<Screen name="Code" component={CodeScreen} options={{ title: "Code detail" }} />
 				<Screen
 					name="RepairBrowser"

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "../components/Icon.js";
 import { LinkTrouble } from "../components/LinkTrouble.js";
@@ -9,6 +9,7 @@ import { VinCheck } from "../components/VinCheck.js";
 import { useNow } from "../components/Waiting.js";
 import { Words } from "../components/Words.js";
 import { paletteStyles } from "../context/PaletteContext.js";
+import { selectVehicle } from "../store/vehicles.js";
 import { formatElapsed, formatMoment } from "../utils/dates.js";
 import { CodesTab } from "./session/CodesTab.js";
 import { ComponentsTab } from "./session/ComponentsTab.js";
@@ -37,16 +38,22 @@ const Elapsed = ({ session: { startedAt, endedAt } }) => {
 	);
 };
 
+/** The header is given to the navigator up front, since setting it from the screen draws the whole stack twice. */
+export const sessionOptions = (state, { sessionId }) => ({
+	title: selectVehicle(state, state.sessions[sessionId]?.vehicleId).label,
+	headerRight: () => <EndOrDelete sessionId={sessionId} />,
+});
+
 export const SessionScreen = withSession(({ navigation, session, vehicle, live }) => {
 	const styles = useStyles();
 	const [tab, setTab] = useState("codes");
 	const [showsNotes, setShowsNotes] = useState(false);
 	const clearing = useClearing(live);
-	const sessionId = session.id;
 
-	useLayoutEffect(() => {
-		navigation.setOptions({ title: vehicle.label, headerRight: () => <EndOrDelete sessionId={sessionId} /> });
-	}, [navigation, vehicle.label, sessionId]);
+	const [firstLabel] = useState(vehicle.label);
+	useEffect(() => {
+		if (vehicle.label !== firstLabel) navigation.setOptions({ title: vehicle.label });
+	}, [navigation, vehicle.label, firstLabel]);
 
 	const Tab = {
 		codes: CodesTab,

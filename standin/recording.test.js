@@ -21,6 +21,7 @@ test.each([
 		"with blank lines and stray spaces",
 		[`\n  ${CLEAN.replaceAll("\n", " \n\n \t").replaceAll(") ", ")  ")}`],
 	],
+	["with direction marks", [CLEAN.replaceAll("\n", " R\n")]],
 	["in lower case", [CLEAN.toLowerCase()]],
 	["with no last line end", [CLEAN.trim()]],
 	["a character at a time", [...CLEAN]],

@@ -117,7 +117,7 @@ export const CodesTab = ({ session, live, notices, clearing }) => {
 		<ListPage
 			data={rows}
 			renderItem={renderRow}
-			initialNumToRender={5}
+			initialNumToRender={3}
 			{...(live && { refreshing: false, onRefresh: readAgain })}
 			ListHeaderComponentStyle={styles.ends}
 			ListHeaderComponent={
