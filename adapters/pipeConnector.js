@@ -5,7 +5,6 @@ import { splitLines } from "./lines.js";
 import { notAnAdapter } from "./problems.js";
 import { isVersionLine, readSlcanFrame, startSlcan } from "./slcan.js";
 
-const PROBE_TRIES = 3;
 const AFTER_INTERRUPT_MS = 300;
 const PROBE_REPLY_MS = 1000;
 const LATE_PROMPT_MS = 100;
@@ -25,14 +24,14 @@ const LATE_PROMPT_MS = 100;
 const probe = async (pipe, clock) => {
 	let dialect;
 	pipe.listen(
-		splitLines("\r\n>", (line, end) => {
+		splitLines("\r\n\x07>", (line, end) => {
 			if (end === ">") dialect = startElm;
 			else if (isVersionLine(line) || readSlcanFrame(line)) dialect = startSlcan;
 		}),
 	);
-	for (let tries = 0; tries < PROBE_TRIES; tries++) {
-		await pipe.write(" ");
-		await sleep(clock, AFTER_INTERRUPT_MS);
+	// The space stops an ELM327 that is monitoring. A strict SLCAN adapter takes it for part of the next command.
+	for (const interruptFirst of [true, false, true]) {
+		if (interruptFirst) await pipe.write(" ").then(() => sleep(clock, AFTER_INTERRUPT_MS));
 		dialect = null;
 		await pipe.write("V\r");
 		if (!(await waitUntil(clock, () => dialect, PROBE_REPLY_MS))) continue;

@@ -59,6 +59,7 @@ describe.each([
 		1,
 	],
 	["ELM327, cut at every byte", real(GATT.obdlink, { CAN1: "elm" }, ONE_BYTE_AT_A_TIME), 1],
+	["a strict SLCAN", real(GATT.obdlink, { CAN1: "slcan" }, "fast", { strict: true }), 1],
 	["STN", real(GATT.obdlink, { CAN1: "stn" }, "slow"), 1],
 	["four pipes", real(GATT.fourBus, FOUR_PIPES, ONE_BYTE_AT_A_TIME), 4],
 ])("the contract, on %s", (_name, makeConnector, channelCount) => {

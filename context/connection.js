@@ -50,13 +50,12 @@ export const createConnection = ({ dispatch, getState }) => {
 		return closing;
 	};
 
-	const detect = async () => {
-		const { scanner } = state.live;
-		changeLive({ state: "detecting" });
-		await scanner.detect();
-		const foundNothing =
-			state.live?.scanner === scanner && !scanner.status().detecting && !liveSession().modules.length;
-		if (foundNothing) changeLive({ state: "failed" });
+	const followStatus = (status) => {
+		update({ live: { ...state.live, status } });
+		const session = liveSession();
+		const foundNothing = !status.detecting && !session.modules.length && state.link.status === "connected";
+		const next = foundNothing ? "failed" : "detecting";
+		if (![next, "active"].includes(session.state)) changeLive({ state: next });
 	};
 
 	transport.onState((link) => {
@@ -89,15 +88,13 @@ export const createConnection = ({ dispatch, getState }) => {
 			};
 			const scanner = createScanner({ transport, clock, save });
 			scanner.onRecord((record) => keepRecord(sessionId, record));
-			scanner.onStatus(
-				(status) => state.live?.scanner === scanner && update({ live: { ...state.live, status } }),
-			);
+			scanner.onStatus((status) => state.live?.scanner === scanner && followStatus(status));
 			update({ live: { sessionId, scanner, status: scanner.status() } });
 			releaseScreen = keepAwake();
-			detect();
+			scanner.detect();
 			return sessionId;
 		},
-		detectAgain: detect,
+		detectAgain: () => state.live.scanner.detect(),
 		/** The user has seen what detection found, and goes on. */
 		activateSession: () => changeLive({ state: "active" }),
 		endSession: () => endSession(),

@@ -176,3 +176,17 @@ test("J1708 modules each get PID 195", async () => {
 	});
 	expect(bay.scanner.record().modules.map(({ clear }) => clear)).toEqual(["done", "unconfirmed"]);
 });
+
+test("a J1708 module that ignores requests and broadcasts its codes in turn is not called cleared", async () => {
+	const bay = await readBay({
+		truck: { J1708: can(9600, { address: 128, mute: true, values: { pid84: 0 } }) },
+	});
+	let turn = 0;
+	bay.rig.truck.buses.J1708.every(1000, () => bay.emit("J1708", `80 C2 02 0${1 + (turn++ % 6)} 35`));
+	await bay.wait(7000);
+	await bay.run(bay.scanner.clear());
+	expect(bay.scanner.record().modules[0]).toMatchObject({
+		clear: "unconfirmed",
+		codes: Array(6).fill({ status: "active", returned: false }),
+	});
+});

@@ -30,7 +30,8 @@ export const startCrew = ({ transport, clock, listener, knownRates, wishes, onPr
 		try {
 			await channel.job(() => member.talker.readAll(startedAt));
 			onProgress(channel.name, { state: "present" });
-			keepWatch(member.talker, member.visits, wishes).catch(noteProblem);
+			const onQuiet = (quiet) => onProgress(channel.name, { state: "present", quiet });
+			keepWatch(member.talker, member.visits, { wishes, onQuiet }).catch(noteProblem);
 		} catch (error) {
 			noteProblem(error);
 		}

@@ -8,7 +8,8 @@ const CAN_TURN_MS = 4000;
 
 /**
  * @typedef {{ state: "absent" | "waiting" | "listening" | "reading" | "present" | "silent", bitRate: ?number,
- *   problem?: string }} ChannelProgress "absent" means that the adapter lacks the channel
+ *   problem?: string, quiet?: boolean }} ChannelProgress "absent" means that the adapter lacks the channel;
+ *   `quiet`, that a channel which had traffic has none now
  */
 
 /**
@@ -26,6 +27,7 @@ export const detect = async (channels, clock, { knownRates, onProgress, onHeard 
 			onProgress(channel.name, { state: "reading", bitRate });
 			return true;
 		}
+		await channel.close();
 		onProgress(channel.name, { state: "silent", bitRate: null });
 		return false;
 	};

@@ -11,11 +11,12 @@ const SILENCE_MS = 5000;
  * Between the user's jobs, keeps a channel's codes current and its live values coming, until the channel stops.
  * `wishes()` gives `{ paused, live }`, where `live` is `{ pollMs, pinned }` or null.
  */
-export const keepWatch = async (talker, visits, wishes) => {
+export const keepWatch = async (talker, visits, { wishes, onQuiet }) => {
 	const { channel, requests } = talker;
 	const { bus, clock } = channel;
 	let modulesRead = bus.modules.length;
 	let askedAt = clock.now();
+	let wasQuiet = false;
 
 	// Modules that send DM1 only on request, a broken DM1 and a filter that hides DM1 all call for asking.
 	const askForCodes = async (live) => {
@@ -35,7 +36,9 @@ export const keepWatch = async (talker, visits, wishes) => {
 		const { paused, live } = wishes();
 		if (paused) return false;
 		// The key is off, or the adapter has lost its settings. Either way, listen before talking again.
-		if (clock.now() - bus.heardAt > SILENCE_MS) return channel.hears();
+		const isQuiet = clock.now() - bus.heardAt > SILENCE_MS && !(await channel.hears());
+		if (isQuiet !== wasQuiet) onQuiet((wasQuiet = isQuiet));
+		if (isQuiet) return false;
 		const newcomers = bus.modules.slice(modulesRead);
 		modulesRead += newcomers.length;
 		if (newcomers.length) await talker.readAll(-Infinity, newcomers);

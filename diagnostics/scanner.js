@@ -74,8 +74,8 @@ export const createScanner = ({ transport, clock, save }) => {
 	const detect = async () => {
 		crew?.stop();
 		const wishes = () => ({ paused: status.activity !== null, live });
-		const own = (crew = startCrew({ transport, clock, listener, knownRates, wishes, onProgress }));
 		setStatus({ detecting: true });
+		const own = (crew = startCrew({ transport, clock, listener, knownRates, wishes, onProgress }));
 		await own.ready;
 		if (crew === own) setStatus({ detecting: false });
 	};
@@ -119,10 +119,15 @@ export const createScanner = ({ transport, clock, save }) => {
 		status: () => status,
 		onRecord: (callback) => events.on("record", callback),
 		onStatus: (callback) => events.on("status", callback),
-		readAgain: () =>
-			act("read", ({ talkers }) =>
-				Promise.all(talkers.map((talker) => talker.channel.job(() => talker.readAll(clock.now())))),
-			),
+		/** Resolves to how many modules sent their codes. */
+		readAgain: async () => {
+			const since = clock.now();
+			if (crew && !status.detecting && !crew.talkers().length) await detect();
+			await act("read", ({ talkers }) =>
+				Promise.all(talkers.map((talker) => talker.channel.job(() => talker.readAll(since)))),
+			);
+			return listener.modules().filter(({ wholeListAt }) => wholeListAt.active >= since).length;
+		},
 		/** What a clear's confirmation must say. Rejects if the truck is moving. */
 		checkBeforeClear: () => act("check", ({ talkers }) => checkStandstill(talkers)),
 		clear: () => act("clear", clearAllCodes),
@@ -175,7 +180,7 @@ export const createScanner = ({ transport, clock, save }) => {
 			stopFollowing();
 			stopHearing();
 			dismissCrew();
-			const open = Object.entries(transport.channelStates()).filter(([, { bitRate }]) => bitRate);
+			const open = Object.entries(transport.channelStates()).filter(([, { available }]) => available);
 			await Promise.all(open.map(([name]) => transport.configure(name, null).catch(ignoreLinkLoss)));
 		},
 	};

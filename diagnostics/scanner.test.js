@@ -200,6 +200,7 @@ test("after the key is turned off, the app goes back to listening only", async (
 	await bay.wait(20000);
 	expect(bay.sent()).toHaveLength(sentSoFar);
 	expect(bay.transport.channelStates().CAN1.listenOnly).toBe(true);
+	expect(bay.scanner.status().channels.CAN1.quiet).toBe(true);
 	expect(codesByAddress(bay.scanner.record())).toEqual(FOUR_MODULES_FOUND);
 });
 

@@ -28,9 +28,9 @@ const PROGRESS_WORDS = {
 	silent: "Nothing heard",
 };
 
-const channelRow = ([name, { state, bitRate, problem }]) => ({
+const channelRow = ([name, { state, bitRate }]) => ({
 	title: name === "J1708" ? name : `J1939-${name}`,
-	detail: problem ?? PROGRESS_WORDS[state] + (bitRate ? ` at ${bitRateText(bitRate)}` : ""),
+	detail: PROGRESS_WORDS[state] + (bitRate ? ` at ${bitRateText(bitRate)}` : ""),
 	end: ["reading", "present"].includes(state) ? (
 		<Badge label="Present" icon="checkmark-circle" tone="green" />
 	) : (

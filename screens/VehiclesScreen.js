@@ -55,7 +55,8 @@ export const VehiclesScreen = ({ navigation, route }) => {
 
 	const closeSheet = (savedId) => {
 		setEditing(null);
-		if (savedId && picking) pick(savedId);
+		// With a live session a question comes first, and iOS cannot raise it while this sheet is going down.
+		if (savedId && picking && !connection.getState().live) pick(savedId);
 	};
 
 	const renderVehicle = ({ item: vehicle }) => (

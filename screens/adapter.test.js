@@ -117,6 +117,18 @@ test("a session outlives a short drop, and ends with its data kept after 10 s ou
 	expect(device.rig.complaints).toEqual([]);
 });
 
+test("a truck that goes silent in a session is not shown as if it were being read", async () => {
+	const device = plugInWican(truck);
+	await startSession(/WiC_1a2b/);
+	await tap("Read again");
+	await see("4 of 4 modules answered");
+	device.rig.truck.stop();
+	await see(/CAN1 has gone silent/);
+	await tap("Read again");
+	await see("0 of 4 modules answered");
+	expect(shows("SPN 110 FMI 3")).toBe(true);
+});
+
 test("Acceptance 4: with J1939 on CAN2 only, only J1939-CAN2 is present", async () => {
 	await startApp();
 	await startDetection(/CAN2 only/);

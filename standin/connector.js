@@ -23,7 +23,7 @@ const startDriver = (bus, halfDuplex, clock, { onFrame, onGap }) => {
 	let deaf = 0;
 
 	const stopListening = bus?.listen((frame) => {
-		if (onTheBus() && !deaf && passes(settings.filter, frame.id ?? 0)) onFrame(frame);
+		if (onTheBus() && !deaf && (frame.id === undefined || passes(settings.filter, frame.id))) onFrame(frame);
 	});
 
 	const interrupt = async () => {

@@ -82,6 +82,7 @@ export const createChannel = ({ name, bus, transport, clock }) => {
 			provenRate = bitRate;
 			return true;
 		},
+		close: () => checkLink() ?? transport.configure(name, null),
 		/** Joins the bus behind a filter. */
 		tune: async (next) => {
 			if (tuned && next === filter && !before.overrun) return;

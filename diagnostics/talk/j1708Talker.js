@@ -4,7 +4,6 @@ import { answeredSince, brokenSince, closeList, LISTS, verdictSince } from "../l
 
 // At 9600 bit/s an answer of low priority waits its turn for a good while.
 const QUIET_MS = 350;
-const WHOLE_LIST_MS = 1100;
 const LONGEST_ANSWER_MS = 6000;
 const BETWEEN_MESSAGES_MS = 30;
 const MOST_TRIES = 3;
@@ -35,25 +34,32 @@ export const createJ1708Talker = (channel) => {
 		}, LONGEST_ANSWER_MS);
 	};
 
-	// A broadcast cannot be told from an answer, so every module is also asked by name, and all that it sends in the
-	// meantime is taken together as its list.
+	// A partial broadcast looks just like an answer. So a module's list counts as whole only once it has answered two
+	// requests in a row, and all that it sent in the meantime is taken together.
 	const readCodes = async (_since, only) => {
-		let asked = only;
-		for (let tries = 0; tries < MOST_TRIES && asked?.length !== 0; tries++) {
-			const since = clock.now();
-			if (!asked) await ask(PID.faults, null);
-			const modules = asked ?? [...bus.modules];
-			await ask(PID.faults, modules);
-			await channel.pause(since + WHOLE_LIST_MS - clock.now());
-			asked = modules.filter(
-				(module) => brokenSince(module, PID.faults, since) || bus.unfinishedSince(module.address, since),
-			);
-			for (const module of modules.filter(
-				(each) => answeredSince(each, PID.faults, since) && !asked.includes(each),
-			))
-				for (const list of LISTS) closeList(module, list, (entry) => entry.listedAt[list] >= since, since);
-			bus.onChange();
-		}
+		const since = clock.now();
+		const modules = () => only ?? bus.modules;
+		const streaks = new Map();
+		const isBroken = (module, time) =>
+			brokenSince(module, PID.faults, time) || bus.unfinishedSince(module.address, time);
+		const isWhole = (module) => streaks.get(module) >= 2;
+		const round = async (asked) => {
+			const askedAt = clock.now();
+			await ask(PID.faults, asked);
+			for (const module of asked ?? bus.modules) {
+				const answered = answeredSince(module, PID.faults, askedAt) && !isBroken(module, askedAt);
+				streaks.set(module, answered ? (streaks.get(module) ?? 0) + 1 : 0);
+			}
+		};
+
+		if (!only) await round(null);
+		await round([...modules()]);
+		const spoke = (module) => answeredSince(module, PID.faults, since) || isBroken(module, since);
+		for (let tries = 0; tries < MOST_TRIES; tries++)
+			await round(modules().filter((module) => spoke(module) && !isWhole(module)));
+		for (const module of modules().filter(isWhole))
+			for (const list of LISTS) closeList(module, list, (entry) => entry.listedAt[list] >= since, since);
+		bus.onChange();
 	};
 
 	return {

@@ -12,6 +12,7 @@ import { useNotice } from "../../context/NoticeContext.js";
 import { codesWith, groupModules } from "../../diagnostics/summary.js";
 import { clearSentences, readGap, statusLabel } from "../../diagnostics/wording.js";
 import { formatTime } from "../../utils/dates.js";
+import { counted } from "../../utils/words.js";
 import { ClearProgress } from "./ClearProgress.js";
 import { CodeCard } from "./CodeCard.js";
 import { LampBanner } from "./LampBanner.js";
@@ -82,7 +83,7 @@ export const CodesTab = ({ session, live, notices, clearing }) => {
 	const hasCodes = rows.some(({ code }) => code && code.status !== "cleared");
 	const readAgain = () =>
 		live.scanner.readAgain().then(
-			() => notify("Codes read again"),
+			(answered) => notify(`${answered} of ${counted(modules.length, "module")} answered`),
 			(error) => notify(error.message),
 		);
 

@@ -7,9 +7,10 @@ const RATES = { 5: 250000, 6: 500000 };
 
 /**
  * A WiCAN in SLCAN mode, with its quirks: never BEL, no acknowledgement after a frame, a queue that drops lines
- * silently, settings ignored while open, and a frame lost if sent right after opening.
+ * silently, settings ignored while open, and a frame lost if sent right after opening. A `strict` one
+ * answers BEL to what it refuses, as Lawicel's own do.
  */
-export const slcanAdapter = ({ wire, out, clock }, { leftOpenAt, noListenOnly } = {}) => {
+export const slcanAdapter = ({ wire, out, clock }, { leftOpenAt, noListenOnly, strict } = {}) => {
 	const factory = { mode: "closed", bitRate: 500000, code: 0, ignored: 0xffffffff, openedAt: 0 };
 	const chip = { ...factory, ...(leftOpenAt && { mode: "normal", bitRate: leftOpenAt }) };
 	let line = "";
@@ -56,9 +57,13 @@ export const slcanAdapter = ({ wire, out, clock }, { leftOpenAt, noListenOnly } 
 			if (text.length > 64) wire.complain("a write overran the 64-byte buffer");
 			if (line && clock.now() - wroteAt > PARSER_RESET_MS) wire.complain("a pause inside a command");
 			wroteAt = clock.now();
-			const lines = (line + text).split("\r").map((each) => each.trim());
+			const lines = (line + text).split("\r").map((each) => (strict ? each : each.trim()));
 			line = lines.pop();
-			for (const command of lines) COMMANDS[command[0]]?.(command.slice(1));
+			for (const command of lines) {
+				const refused = !COMMANDS[command[0]] || (command === "C" && chip.mode === "closed");
+				if (strict && refused) say("\x07");
+				else COMMANDS[command[0]]?.(command.slice(1));
+			}
 		},
 	};
 };

@@ -30,7 +30,8 @@ const readAddress = (option, text) => {
 
 // `npm run` moves to the package's folder, but a path was typed from where the user stands.
 export const typedPath = (path) =>
-	path && resolve(process.env.npm_command === "run" ? process.env.INIT_CWD : "", path);
+	path &&
+	resolve(["scan", "bench"].includes(process.env.npm_lifecycle_event) ? process.env.INIT_CWD : "", path);
 
 const parse = (args) => {
 	try {
