@@ -14,7 +14,7 @@ export class ChipReset extends Error {
 }
 
 /** A monitored line, 8 hex digits and 0 to 8 bytes, as a frame. Null for anything else. */
-export const readElmFrame = (line) => {
+const readElmFrame = (line) => {
 	const digits = line.includes(" ") ? line.replaceAll(" ", "") : line;
 	const id = hexNumber(digits, 0, 8);
 	const data = digits.length <= 24 && hexBytes(digits, 8);

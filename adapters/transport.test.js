@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { bluetoothSource } from "../services/bluetooth.js";
 import { standInConnector } from "../standin/connector.js";
 import { createVirtualClock } from "../standin/virtualClock.js";

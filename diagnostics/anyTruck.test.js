@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { readBay } from "../testing/bay.js";
 import { BUSY_BUS, CAN_DIALECTS } from "../testing/emulators/rig.js";
 import { can, codesByAddress } from "../testing/trucks.js";

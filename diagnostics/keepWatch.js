@@ -5,6 +5,7 @@ import { USUAL } from "./talk/filters.js";
 
 const IDLE_MS = 100;
 const CODES_GAP_MS = 3000;
+const POLLS_PER_LISTEN = 4;
 const SILENCE_MS = 5000;
 
 /**
@@ -16,6 +17,7 @@ export const keepWatch = async (talker, visits, { wishes, onQuiet }) => {
 	const { bus, clock } = channel;
 	let modulesRead = bus.modules.length;
 	let askedAt = clock.now();
+	let blindPolls = 0;
 	let wasQuiet = false;
 
 	// Modules that send DM1 only on request, a broken DM1 and a filter that hides DM1 all call for asking.
@@ -29,6 +31,7 @@ export const keepWatch = async (talker, visits, { wishes, onQuiet }) => {
 			!answeredSince(module, PGN.dm1, since);
 		if (!blind && !bus.modules.some(overdue)) return;
 		await (passAll ? requests.exchange(PGN.dm1, null, PASS_ALL) : requests.ask(PGN.dm1, null));
+		if (blind && ++blindPolls % POLLS_PER_LISTEN === 0) await requests.overhearCodes();
 		askedAt = clock.now();
 	};
 

@@ -1,66 +1,67 @@
-import { PASS_ALL } from "../adapters/channels.js";
+import { PASS_ALL, passes } from "../adapters/channels.js";
 import { familyOf } from "../catalog/names.js";
 import { CARRIERS } from "../catalog/parameters.js";
-import { onlyPgn, pgnBlock } from "./talk/filters.js";
+import { onlyPgn, pgnBlock, pgnPage } from "./talk/filters.js";
 
-const FAST_PERIOD_MS = 50;
 const LONGEST_DWELL_MS = 1000;
 const DWELL_MARGIN_MS = 100;
-const UNPINNED_GAP_MS = 4000;
-const UNHEARD_GAP_MS = 20000;
+const UNPINNED_GAP_MS = 6000;
+const UNHEARD_GAP_MS = 30000;
 const LEAST_REQUEST_GAP_MS = 1000;
+// Any less, and pinned values would leave no turns for the rest.
+const LEAST_LISTEN_GAP_MS = 400;
 const ALWAYS_PINNED = ["spn190"];
-
-/** A visit is one request, or one spell of listening behind a filter that a poor link can carry. */
-const planVisits = (family) => {
-	const visits = new Map();
-	for (const [carrier, parameters] of CARRIERS[family]) {
-		const { periodMs } = parameters[0];
-		if (periodMs && family === "J1708") continue;
-		const filter = periodMs && (periodMs <= FAST_PERIOD_MS ? onlyPgn : pgnBlock)(carrier);
-		const visit = visits.get(filter ?? carrier) ?? {
-			filter,
-			periods: new Map(),
-			ids: [],
-			at: -Infinity,
-			gapMs: 0,
-		};
-		visit.periods.set(carrier, periodMs);
-		visit.ids.push(...parameters.map(({ id }) => id));
-		visits.set(filter ?? carrier, visit);
-	}
-	return [...visits.values()];
-};
 
 /**
  * Keeps one channel's values coming. While the link can carry the whole bus, it only requests what is not broadcast.
- * Otherwise it also takes turns through narrow filters, most overdue first, which favours pinned values.
+ * Otherwise it also visits the broadcasts in turn, most overdue first, through the widest filter that the link carries.
  */
 export const createLiveVisits = (talker) => {
 	const { channel } = talker;
 	const { bus, clock } = channel;
-	const visits = planVisits(familyOf(bus.protocol));
+	const messages = [...CARRIERS[familyOf(bus.protocol)]].map(([carrier, parameters]) => ({
+		carrier,
+		periodMs: parameters[0].periodMs,
+		ids: parameters.map(({ id }) => id),
+		visitedAt: -Infinity,
+		gapMs: 0,
+	}));
+
 	const hearsAll = () => !channel.overruns(PASS_ALL);
+	const mustAsk = ({ periodMs }) => !periodMs || (!hearsAll() && periodMs > LONGEST_DWELL_MS);
+	const latest = ({ carrier }) => bus.modules.map(({ values }) => values.get(carrier)).filter(Boolean);
 
-	const kept = ({ periods }) =>
-		bus.modules.flatMap(({ values }) =>
-			[...periods]
-				.filter(([carrier, ms]) => values.has(carrier) && ms <= LONGEST_DWELL_MS)
-				.map(([carrier]) => values.get(carrier)),
-		);
-
-	const wantedGapMs = (visit, { pollMs, pinned }) => {
-		if (visit.at > -Infinity && !kept(visit).length) return UNHEARD_GAP_MS;
-		if (![...ALWAYS_PINNED, ...pinned].some((id) => visit.ids.includes(id))) return UNPINNED_GAP_MS;
-		return visit.filter ? pollMs : Math.max(pollMs, LEAST_REQUEST_GAP_MS);
+	const wantedGapMs = (message, { pollMs, pinned }) => {
+		if (!latest(message).length) return UNHEARD_GAP_MS;
+		if (![...ALWAYS_PINNED, ...pinned].some((id) => message.ids.includes(id))) return UNPINNED_GAP_MS;
+		return Math.max(pollMs, mustAsk(message) ? LEAST_REQUEST_GAP_MS : LEAST_LISTEN_GAP_MS);
 	};
 
-	const listen = async (visit, isFirst) => {
-		await channel.tune(visit.filter);
+	const markVisited = (message) => {
+		// Waits between visits differ, so a long one is remembered for a while.
+		const gapMs = Math.min(clock.now() - message.visitedAt, message.gapMs ? UNHEARD_GAP_MS : UNPINNED_GAP_MS);
+		Object.assign(message, { visitedAt: clock.now(), gapMs: Math.max(gapMs, 0.8 * message.gapMs) });
+	};
+
+	const listenFor = async (wanted) => {
+		const wide = [pgnPage, pgnBlock]
+			.map((filterFor) => filterFor(wanted.carrier))
+			.find((each) => !channel.overruns(each));
+		const filter = wide ?? onlyPgn(wanted.carrier);
+		const group = messages.filter((message) => !mustAsk(message) && passes(filter, message.carrier << 8));
+		await channel.tune(filter);
+
 		const since = clock.now();
-		const expected = isFirst ? [] : kept(visit);
-		const dwellMs = Math.min(LONGEST_DWELL_MS, Math.max(...visit.periods.values())) + DWELL_MARGIN_MS;
-		await channel.waitFor(() => expected.length && expected.every(({ at }) => at >= since), dwellMs);
+		const isRenewed = (message) =>
+			latest(message).length > 0 && latest(message).every(({ at }) => at >= since);
+		// One that has never been heard gets the whole wait, which then serves for all the others too.
+		const isSearch = !latest(wanted).length;
+		const isOver = () => (wide && channel.overruns(wide)) || (!isSearch && isRenewed(wanted));
+		const cutShort = await channel.waitFor(
+			isOver,
+			Math.max(...group.map(({ periodMs }) => periodMs)) + DWELL_MARGIN_MS,
+		);
+		group.filter((message) => !cutShort || isRenewed(message)).forEach(markVisited);
 	};
 
 	return {
@@ -68,18 +69,14 @@ export const createLiveVisits = (talker) => {
 		/** Makes the most overdue visit. Resolves to false if none is due. */
 		step: async (wishes) => {
 			if (hearsAll()) await channel.tune(PASS_ALL);
-			const overdue = (visit) => (clock.now() - visit.at) / wantedGapMs(visit, wishes);
-			const due = visits.filter((visit) => !(visit.filter && hearsAll()) && overdue(visit) >= 1);
+			const overdue = (message) => (clock.now() - message.visitedAt) / wantedGapMs(message, wishes);
+			const due = messages.filter((message) => (mustAsk(message) || !hearsAll()) && overdue(message) >= 1);
 			if (!due.length) return false;
-			const visit = due.reduce((most, each) => (overdue(each) > overdue(most) ? each : most));
-			const isFirst = visit.at === -Infinity;
-			visit.gapMs = isFirst ? UNPINNED_GAP_MS : Math.min(UNHEARD_GAP_MS, clock.now() - visit.at);
-			visit.at = clock.now();
-			await (visit.filter
-				? listen(visit, isFirst)
-				: talker.requestValue([...visit.periods.keys()][0], hearsAll()));
+			const next = due.reduce((most, each) => (overdue(each) > overdue(most) ? each : most));
+			if (mustAsk(next)) await talker.requestValue(next.carrier, hearsAll()).then(() => markVisited(next));
+			else await listenFor(next);
 			return true;
 		},
-		gapMs: (parameterId) => visits.find(({ ids }) => ids.includes(parameterId))?.gapMs ?? 0,
+		gapMs: (parameterId) => messages.find(({ ids }) => ids.includes(parameterId)).gapMs,
 	};
 };

@@ -42,6 +42,18 @@ describe.each(CAN_DIALECTS)("through %s", (dialect) => {
 		expect(isFullyRead(scanner.record())).toBe(true);
 	});
 
+	test("a module that broadcasts its codes but answers no request is heard through narrow filters", async () => {
+		const bay = await openBay({
+			truck: { CAN1: can(250000, ...FOUR_MODULES, { address: 23, mute: true }) },
+			dialect,
+			link: "slow",
+			traffic: FLOOD,
+		});
+		bay.rig.truck.buses.CAN1.every(1000, () => bay.emit("CAN1", "18FECA17#04FF60000501FFFF"));
+		await bay.run(bay.scanner.detect());
+		expect(codesByAddress(bay.scanner.record())[23]).toEqual(["SPN 96 FMI 5 active"]);
+	});
+
 	test("200 codes arrive in blocks that fit the adapter's buffer", async () => {
 		const stored = Array.from({ length: 200 }, (_, index) => ({ spn: 1000 + index, fmi: 2, count: 1 }));
 		const { scanner } = await readBay({

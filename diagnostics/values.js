@@ -41,8 +41,7 @@ export const bestReadings = (modules, now, visitGapMs) => {
 	const best = new Map();
 	const rank = ({ state, stale }) => STATE_RANKS[state] + (stale ? 1 : 0);
 	for (const reading of allReadings(modules)) {
-		const patienceMs =
-			Math.max(LEAST_PATIENCE_MS, 3 * reading.parameter.periodMs) + 1.5 * visitGapMs(reading);
+		const patienceMs = Math.max(LEAST_PATIENCE_MS, 3 * reading.parameter.periodMs) + 2 * visitGapMs(reading);
 		reading.stale = reading.state !== "not available" && now - reading.at > patienceMs;
 		if (!best.has(reading.parameter) || rank(reading) < rank(best.get(reading.parameter)))
 			best.set(reading.parameter, reading);

@@ -8,14 +8,16 @@ const findLayoutFaults = () => {
 		[...document.querySelectorAll(selector)].filter((element) => element.checkVisibility());
 	const name = (element) => element.ariaLabel ?? element.textContent;
 	const small = shown(
-		"button, a, input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox]",
+		"button, a, input, select, textarea, [role=button], [role=tab], [role=radio], [role=checkbox]",
 	).filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < 44);
 	// A header's title is the platform's own, and ends in an ellipsis.
-	const clipped = shown("div[dir=auto]:not(h1)").filter(
-		(element) =>
-			element.scrollWidth > element.clientWidth + 1 ||
-			element.getBoundingClientRect().right > window.innerWidth + 1,
-	);
+	const clipped = shown("[dir=auto]:not(input, textarea)")
+		.filter((element) => getComputedStyle(element).textOverflow !== "ellipsis")
+		.filter(
+			(element) =>
+				element.scrollWidth > element.clientWidth + 1 ||
+				element.getBoundingClientRect().right > window.innerWidth + 1,
+		);
 	return [
 		...small.map((each) => `too small: ${name(each)}`),
 		...clipped.map((each) => `clipped: ${name(each)}`),

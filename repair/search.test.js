@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { BRANDS } from "../catalog/brands.js";
 import { derateAdvice, lampAdvice } from "./advice.js";
 import { repairSearch } from "./search.js";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import version1 from "../store/fixtures/version1.json" with { type: "json" };
 import { buildReport, SECTION_NAMES } from "./report.js";
 

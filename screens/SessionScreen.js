@@ -33,7 +33,7 @@ const Elapsed = ({ session: { startedAt, endedAt } }) => {
 	const elapsed = formatElapsed((endedAt ?? now) - startedAt);
 	return (
 		<Words kind="small">
-			{endedAt ? `Ended · ${formatMoment(startedAt)} · ${elapsed}` : `Live · ${elapsed}`}
+			{endedAt ? `${formatMoment(startedAt)} · Ended after ${elapsed}` : `Live · ${elapsed}`}
 		</Words>
 	);
 };

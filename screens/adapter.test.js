@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { openSettings } from "expo-linking";
 import { PermissionsAndroid, Platform } from "react-native";
@@ -101,12 +101,12 @@ test("a session outlives a short drop, and ends with its data kept after 10 s ou
 	const device = plugInWican(truck);
 	await startSession(/WiC_1a2b/);
 	expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
-	radio.drop(device);
+	act(() => radio.drop(device));
 	await see("Link lost");
 	await wait(12000);
 	expect([shows("Link lost"), stored("sessions")[0].state]).toEqual([false, "active"]);
 
-	radio.drop(Object.assign(device, { away: true }));
+	act(() => radio.drop(Object.assign(device, { away: true })));
 	await wait(9500);
 	expect(stored("sessions")[0].state).toBe("active");
 	await see(/so the session ended/, 1500);

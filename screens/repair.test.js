@@ -159,7 +159,7 @@ test("the address, progress, back, forward, reload and Android's back button", a
 		canGoForward: true,
 	});
 	expect([shows("example.com"), screen.queryByRole("progressbar")]).toEqual([true, null]);
-	expect(listen.mock.lastCall[1]()).toBe(true);
+	act(() => expect(listen.mock.lastCall[1]()).toBe(true));
 	for (const name of ["Previous page", "Next page", "Reload"]) await tap(name);
 	expect([commands.goBack, commands.goForward, commands.reload].map(({ mock }) => mock.calls.length)).toEqual(
 		[2, 1, 1],
@@ -206,6 +206,25 @@ test("an HTTP error is a banner over a page that stays", async () => {
 	expect(view()).toBeVisible();
 	raise("onLoadingStart", { url: PAGE });
 	expect(shows(/429/)).toBe(false);
+});
+
+test("on Android, whose events come in another order, errors stay up until the next load", async () => {
+	await openBrowser();
+	jest.replaceProperty(Platform, "OS", "android");
+	const loadRest = () => {
+		raise("onLoadingStart", { url: SEARCH, loading: true });
+		raise("onLoadingProgress", { progress: 0.7 });
+		raise("onLoadingProgress", { progress: 1 });
+	};
+	raise("onHttpError", { statusCode: 403 });
+	loadRest();
+	expect(shows(/error 403/)).toBe(true);
+	raise("onLoadingProgress", { progress: 0.1 });
+	expect(shows(/error 403/)).toBe(false);
+	raise("onLoadingError", { url: SEARCH });
+	raise("onLoadingProgress", { progress: 0.5 });
+	loadRest();
+	expect(shows("The page did not load")).toBe(true);
 });
 
 test("it is incognito, and on Android its cookies are wiped when it closes", async () => {

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createConnection } from "../context/connection.js";
 import { buildReport, SECTION_NAMES } from "../report/report.js";
 import { radio } from "../testing/fakeBluetooth.js";

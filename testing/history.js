@@ -30,7 +30,7 @@ export const codeBytes = ({ spn, fmi, count = 1 }) => [
 ];
 
 /** The record of a four-module truck whose engine has this many active codes, with one snapshot of 30 values. */
-export const recordWithCodes = (count) => {
+const recordWithCodes = (count) => {
 	const listener = createListener(() => FIRST_DAY);
 	const codes = Array.from({ length: count }, (_, index) =>
 		codeBytes({ spn: SPNS[(index * 4 + 60) % SPNS.length], fmi: index % 20 }),

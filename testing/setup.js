@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 // Only the edge is faked: native modules, the radio and the clock.
 jest.mock("@react-native-async-storage/async-storage", () => require("./fakeDatabase.js").database);

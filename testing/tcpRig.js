@@ -7,9 +7,11 @@ import { startRig } from "./emulators/rig.js";
 export const serveRig = async (options) => {
 	const rig = startRig(systemClock, options);
 	const servers = [];
+	const sockets = [];
 	const args = [];
 	for (const [channel, adapter] of Object.entries(rig.adapters)) {
 		const server = createServer({ noDelay: true }, (socket) => {
+			sockets.push(socket);
 			socket.setEncoding("latin1").on("data", adapter.write).on("error", socket.destroy);
 			adapter.listen((text) => socket.writable && socket.write(text));
 		});
@@ -20,6 +22,7 @@ export const serveRig = async (options) => {
 	const stop = () => {
 		rig.stop();
 		servers.forEach((server) => server.close());
+		sockets.forEach((socket) => socket.destroy());
 	};
 	return { ...rig, args, stop };
 };

@@ -113,6 +113,22 @@ test.concurrent.each([
 	});
 });
 
+test.concurrent(
+	"over TCP, a link that is lost for good is a failure, and what was read is still printed",
+	async () => {
+		const rig = await serveRig({
+			truck: { CAN1: can(250000, ...FOUR_MODULES) },
+			dialects: { CAN1: "slcan" },
+		});
+		rig.truck.buses.CAN1.listen(({ id }) => id === 0x18fecb21 && setTimeout(rig.stop, 200));
+		expect(await scan(...rig.args)).toEqual({
+			code: 1,
+			out: expect.stringContaining("SPN 789 FMI 2"),
+			message: "The link to the adapter was lost.\n",
+		});
+	},
+);
+
 test("a port with nothing on it is named", async () => {
 	const rig = await serveRig({ truck: {}, dialects: { CAN1: "slcan" } });
 	rig.stop();

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { hear } from "../../testing/listen.js";
 
 const SECTIONS = ["80 C0 07 C2 10 06 5B A4 03 F8", "80 C0 04 C2 11 B9 01"];

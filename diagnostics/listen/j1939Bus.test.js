@@ -1,4 +1,5 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
+import { textBytes } from "../../standin/moduleState.js";
 import { bamFrames, codeBytes } from "../../testing/history.js";
 import { hear } from "../../testing/listen.js";
 
@@ -9,7 +10,6 @@ const [ANNOUNCE, FIRST, SECOND] = [
 	"1CEBFF00#020C0002FFFFFFFF",
 ];
 const BOTH = ["SPN 110 FMI 3 x5 active", "SPN 3251 FMI 0 x2 active"];
-const text = (string) => [...Buffer.from(string, "latin1")];
 
 describe("fault lists", () => {
 	test.each(["00FF00000000FFFF", "0000000000000000", "FFFFFFFFFFFFFFFF", "00FF00000000"])(
@@ -93,9 +93,9 @@ describe("transfers", () => {
 
 test("identities lose their padding, and a placeholder is no VIN", () => {
 	const { modules, vin } = hear(
-		bamFrames(0, 65259, text("INT  *472N19*\0\0\0\0*Y04\xff")),
-		bamFrames(0, 65242, text("\x02004*\xd0*a12**")),
-		bamFrames(23, 65260, text("SERVICESERVICESER*")),
+		bamFrames(0, 65259, textBytes("INT  *472N19*\0\0\0\0*Y04\xff")),
+		bamFrames(0, 65242, textBytes("\x02004*\xd0*a12**")),
+		bamFrames(23, 65260, textBytes("SERVICESERVICESER*")),
 	);
 	expect(modules[0]).toMatchObject({
 		make: "INT",
@@ -105,7 +105,7 @@ test("identities lose their padding, and a placeholder is no VIN", () => {
 		softwareId: "004**a12",
 	});
 	expect(vin).toBeNull();
-	expect(hear(bamFrames(0, 65260, text("1XKYDP9X5KJ900201*extra"))).vin).toBe("1XKYDP9X5KJ900201");
+	expect(hear(bamFrames(0, 65260, textBytes("1XKYDP9X5KJ900201*extra"))).vin).toBe("1XKYDP9X5KJ900201");
 });
 
 test.each([

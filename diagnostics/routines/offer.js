@@ -11,6 +11,7 @@ import routines from "../../catalog/routines.json" with { type: "json" };
  * @property {string[]} preconditions
  * @property {object[]} steps
  * @property {string} success
+ * @property {string} [ifAborted] added to the warning
  * @property {boolean} [clearsCodes] it runs under the guards of a clear
  * @property {boolean} [makersTool] other engines list it as needing their maker's tool
  */

@@ -21,7 +21,10 @@ const ending = (routine, error) => {
 	if (!error) return { state: "success", message: routine.success };
 	const aborted = error.kind === "lost" || error.kind === "aborted";
 	return aborted
-		? { state: "aborted", message: `${error.message} ${ABORT_WARNING}` }
+		? {
+				state: "aborted",
+				message: [error.message, ABORT_WARNING, routine.ifAborted].filter(Boolean).join(" "),
+			}
 		: { state: "failed", message: error.message };
 };
 

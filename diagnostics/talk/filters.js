@@ -22,5 +22,8 @@ export const onlyPgn = (pgn) => filterOf(pgn << 8, 0x03ffff00);
 /** The block of 32 broadcast PGNs that holds this one. */
 export const pgnBlock = (pgn) => filterOf(pgn << 8, 0x03ffe000);
 
+/** The 256 broadcast PGNs that share this one's upper bytes. */
+export const pgnPage = (pgn) => filterOf(pgn << 8, 0x03ff0000);
+
 /** One module's messages that share a PGN's upper bytes, to any destination. */
 export const fromModule = (pgn, address) => filterOf((pgn << 8) | address, 0x03ff00ff);

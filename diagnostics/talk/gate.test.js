@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { frameOf, openBay } from "../../testing/bay.js";
 import { can } from "../../testing/trucks.js";
 import { createListener } from "../listen/listener.js";

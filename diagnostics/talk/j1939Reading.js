@@ -81,6 +81,7 @@ export const readJ1939 = async (channel, requests, { pgns, since, only = null, c
 
 		const askedAt = clock.now();
 		for (const pgn of pgns) if (!mustRestart()) await requests.ask(pgn, owing(pgn), { narrow });
+		if (!start.wide && isMissing([PGN.dm1])) await requests.overhearCodes();
 		await channel.tune(requests.restingFilter());
 		await channel.waitFor(() => !isMissing(CODE_PGNS), askedAt + SLOW_ANSWER_MS - clock.now());
 		await channel.finishTransfers();

@@ -1,4 +1,4 @@
-import { EVERYONE, requestFrame } from "../../protocols/j1939/frames.js";
+import { EVERYONE, PGN, requestFrame } from "../../protocols/j1939/frames.js";
 import { answeredSince, verdictSince } from "../listen/knowledge.js";
 import { createAddressClaim } from "./addressClaim.js";
 import { onlyPgn, TRANSFERS, USUAL } from "./filters.js";
@@ -6,6 +6,7 @@ import { onlyPgn, TRANSFERS, USUAL } from "./filters.js";
 // Answers are due in 200 ms, and the link adds its own delay.
 const QUIET_MS = 250;
 const LATEST_START_MS = 1250;
+const DM1_PERIOD_MS = 1100;
 
 /** Whether a module has given its last word on a PGN since `time`. Busy is not one. */
 export const hasReplied = (module, pgn, time) =>
@@ -57,6 +58,13 @@ export const createJ1939Requests = (channel) => {
 		exchange,
 		/** The filter for waiting, and for requests that are answered by an acknowledgement. */
 		restingFilter: () => (channel.overruns(USUAL) ? TRANSFERS : USUAL),
+		/** Listens for a whole DM1 period, for modules that broadcast their codes but answer no request. */
+		overhearCodes: async () => {
+			for (const filter of channel.overruns(USUAL) ? [onlyPgn(PGN.dm1), TRANSFERS] : [USUAL]) {
+				await channel.tune(filter);
+				await channel.pause(DM1_PERIOD_MS);
+			}
+		},
 		/**
 		 * Asks for a message that may come as one frame or as many. No narrow filter passes both, so where the usual
 		 * one passes too much it asks twice.

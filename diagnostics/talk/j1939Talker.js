@@ -13,6 +13,7 @@ const MOST_BUSY_TRIES = 5;
 /**
  * @typedef {object} Talker what diagnostics can ask of a channel, whatever its protocol. Call inside `channel.job`.
  * @property {object} channel
+ * @property {object} [requests] on J1939 only
  * @property {Record<"active" | "previous", number>} clearKeys under which a module's verdict on a clear is kept
  * @property {boolean} clearsEveryoneAtOnce
  * @property {(since: number, only?: object[]) => Promise<void>} readAll codes and identities
@@ -50,7 +51,13 @@ export const createJ1939Talker = (channel) => {
 		},
 		requestValue: (pgn, passAll) => {
 			const isLong = CARRIERS.J1939.get(pgn).some(({ startBit }) => startBit >= 64);
-			return requests.exchange(pgn, null, passAll ? PASS_ALL : isLong ? TRANSFERS : onlyPgn(pgn));
+			// Asking those that are known to have it ends at their answer, with no wait for others.
+			const holders = bus.modules.filter(({ values }) => values.has(pgn));
+			return requests.exchange(
+				pgn,
+				holders.length ? holders : null,
+				passAll ? PASS_ALL : isLong ? TRANSFERS : onlyPgn(pgn),
+			);
 		},
 		rest: () => channel.tune(requests.restingFilter()),
 	};

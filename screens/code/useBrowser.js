@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { BackHandler, Platform } from "react-native";
 import { forgetBrowsing } from "../../components/BrowserSweeper.js";
 import { whyBlocked } from "../../repair/linkGuard.js";
@@ -27,18 +27,24 @@ export const useBrowser = (firstUrl) => {
 	useEffect(() => forgetBrowsing, []);
 
 	useEffect(() => {
-		const timer = loading && setTimeout(() => update({ trouble: "slow" }), SLOW_MS);
+		const timer =
+			loading && setTimeout(() => update(({ trouble }) => ({ trouble: trouble ?? "slow" })), SLOW_MS);
 		return () => clearTimeout(timer);
 	}, [loading, source]);
 
+	const step = useCallback((direction) => {
+		setPage((before) => ({ ...before, trouble: null, httpStatus: null }));
+		view.current[direction]();
+	}, []);
+
 	useEffect(() => {
 		const goBack = () => {
-			if (canGoBack) view.current?.goBack();
+			if (canGoBack) step("goBack");
 			return canGoBack;
 		};
 		const subscription = BackHandler.addEventListener("hardwareBackPress", goBack);
 		return () => subscription.remove();
-	}, [canGoBack]);
+	}, [canGoBack, step]);
 
 	// A WebView ignores a source equal to its last, as when a link is tapped again after going back.
 	const load = (url) =>
@@ -74,7 +80,12 @@ export const useBrowser = (firstUrl) => {
 		},
 		onLoadProgress: ({ nativeEvent: { progress } }) => {
 			if (progress === 1) finish();
-			else update((before) => ({ ...(!before.loading && Platform.OS === "android" && LOADING), progress }));
+			// On Android this is the first sign of a new load, unless it is the system's own error page that is loading.
+			else
+				update((before) => ({
+					...(Platform.OS === "android" && !before.loading && !before.trouble && LOADING),
+					progress,
+				}));
 		},
 		onLoadEnd: finish,
 		onError: (event) => {
@@ -96,7 +107,7 @@ export const useBrowser = (firstUrl) => {
 		viewProps,
 		load,
 		reload,
-		goBack: () => view.current.goBack(),
-		goForward: () => view.current.goForward(),
+		goBack: () => step("goBack"),
+		goForward: () => step("goForward"),
 	};
 };

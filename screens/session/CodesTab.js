@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { modulePlace } from "../../catalog/names.js";
 import { ActionButton } from "../../components/ActionButton.js";
@@ -10,10 +10,9 @@ import { Across, ButtonLine } from "../../components/Stack.js";
 import { Words } from "../../components/Words.js";
 import { useNotice } from "../../context/NoticeContext.js";
 import { codesWith, groupModules } from "../../diagnostics/summary.js";
-import { clearSentences, readGap, statusLabel } from "../../diagnostics/wording.js";
-import { formatTime } from "../../utils/dates.js";
+import { readGap, statusLabel } from "../../diagnostics/wording.js";
 import { counted } from "../../utils/words.js";
-import { ClearProgress } from "./ClearProgress.js";
+import { ClearProgress, LastClear } from "./Clearing.js";
 import { CodeCard } from "./CodeCard.js";
 import { LampBanner } from "./LampBanner.js";
 import { ModuleFolds } from "./ModuleFolds.js";
@@ -45,27 +44,11 @@ const ModuleHeading = ({ module }) => (
 	</View>
 );
 
-const LastClear = ({ session: { clears, modules } }) => {
-	const clear = clears[clears.length - 1];
-	if (!clear) return null;
-	const allGone = clear.modules.every(({ codes }) => codes.every(({ outcome }) => outcome === "cleared"));
-	const text = [...clearSentences(clear, modules), "A fault may show again only once the engine runs."].join(
-		"\n",
-	);
-	return (
-		<Callout
-			tone={allGone ? "green" : "plain"}
-			title={`Result of clearing at ${formatTime(clear.startedAt)}`}
-			text={text}
-		/>
-	);
-};
-
 export const CodesTab = ({ session, live, notices, clearing }) => {
 	const navigation = useNavigation();
 	const { notify } = useNotice();
 	const sessionId = session.id;
-	const { activity, channels = {} } = live?.status ?? {};
+	const { activity, detecting, channels = {} } = live?.status ?? {};
 	const isClearing = ["check", "clear"].includes(activity?.kind);
 
 	// In mid-clear, codes have gone but are not yet judged, so the list holds still.
@@ -86,6 +69,12 @@ export const CodesTab = ({ session, live, notices, clearing }) => {
 			(answered) => notify(`${answered} of ${counted(modules.length, "module")} answered`),
 			(error) => notify(error.message),
 		);
+
+	// The result of a clear stands at the top.
+	const list = useRef(null);
+	useEffect(() => {
+		if (session.clears.length) list.current.scrollToOffset({ offset: 0 });
+	}, [session.clears.length]);
 
 	const renderRow = ({ item: { module, code, startsGroup } }) =>
 		code ? (
@@ -116,6 +105,7 @@ export const CodesTab = ({ session, live, notices, clearing }) => {
 
 	return (
 		<ListPage
+			ref={list}
 			data={rows}
 			renderItem={renderRow}
 			initialNumToRender={3}
@@ -124,7 +114,7 @@ export const CodesTab = ({ session, live, notices, clearing }) => {
 			ListHeaderComponent={
 				<>
 					{notices}
-					<LampBanner groups={groups} reading={reading} />
+					<LampBanner groups={groups} reading={reading || detecting} />
 					{!isClearing && <LastClear session={session} />}
 				</>
 			}

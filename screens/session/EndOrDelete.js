@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
+import { IconButton } from "../../components/ActionButton.js";
 import { Touch } from "../../components/Touch.js";
 import { Words } from "../../components/Words.js";
 import { useConnection, useLive } from "../../context/ConnectionContext.js";
@@ -34,14 +35,11 @@ export const EndOrDelete = ({ sessionId }) => {
 		);
 	};
 
+	if (!live) return <IconButton label="Delete session" icon="trash-outline" tone="red" onPress={remove} />;
 	return (
-		<Touch
-			aria-label={live ? "End session" : "Delete session"}
-			onPress={live ? end : remove}
-			style={styles.action}
-		>
-			<Words kind="strong" tone={live ? "blue" : "red"}>
-				{live ? "End" : "Delete"}
+		<Touch aria-label="End session" onPress={end} style={styles.action}>
+			<Words kind="strong" tone="blue">
+				End
 			</Words>
 		</Touch>
 	);

@@ -1,22 +1,19 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { memo, useCallback, useState } from "react";
+import { useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { moduleName } from "../../catalog/names.js";
 import { parameterById } from "../../catalog/parameters.js";
-import { ActionButton, IconButton } from "../../components/ActionButton.js";
-import { Badge } from "../../components/Badge.js";
+import { ActionButton } from "../../components/ActionButton.js";
 import { Callout } from "../../components/Callout.js";
 import { EmptyState } from "../../components/EmptyState.js";
 import { Field } from "../../components/Field.js";
 import { ListPage } from "../../components/Page.js";
-import { Panel } from "../../components/Panel.js";
-import { Across, Fill } from "../../components/Stack.js";
-import { Words } from "../../components/Words.js";
 import { useNotice } from "../../context/NoticeContext.js";
 import { valueText } from "../../diagnostics/wording.js";
 import { MOST_PINNED, selectSettings, settingsChanged } from "../../store/settings.js";
 import { every, systemClock } from "../../utils/clock.js";
+import { ValueRow } from "./ValueRow.js";
 
 const FIRST_REFRESH_MS = 400;
 
@@ -51,31 +48,6 @@ const rowOf = ({ parameter: { id, name, spn, pid }, module, value, state, stale 
 	text: valueText({ paramId: id, value, state }, units),
 	isValue: state === "ok" && !stale,
 	stale,
-});
-
-const ValueRow = memo(function ValueRow({ id, name, source, text, isValue, stale, isPinned, onPin }) {
-	return (
-		<Panel flush style={styles.row}>
-			<Fill>
-				<Words kind="row">{name}</Words>
-				<Across wrap spread>
-					<Across>
-						<Words kind={isValue ? "figure" : "strong"} tone={isValue ? "text" : "plain"}>
-							{text}
-						</Words>
-						{stale && <Badge label="Stale" tone="amber" />}
-					</Across>
-					<Words kind="small">{source}</Words>
-				</Across>
-			</Fill>
-			<IconButton
-				label={`${isPinned ? "Unpin" : "Pin"} ${name}`}
-				icon={isPinned ? "star" : "star-outline"}
-				tone={isPinned ? "blue" : "plain"}
-				onPress={() => onPin(id)}
-			/>
-		</Panel>
-	);
 });
 
 export const LiveDataTab = ({ session, live: { scanner, status }, notices }) => {
@@ -155,5 +127,4 @@ export const LiveDataTab = ({ session, live: { scanner, status }, notices }) => 
 
 const styles = StyleSheet.create({
 	head: { gap: 12 },
-	row: { flexDirection: "row", alignItems: "center", paddingVertical: 10, paddingLeft: 14, paddingRight: 4 },
 });

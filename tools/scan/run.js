@@ -53,16 +53,16 @@ const scan = async (options, { id, clock, connector, play }) => {
 
 	try {
 		await read();
-		if (options.clear)
-			await scanner.clear().catch(async (error) => {
-				// Once a clear has gone out, this may be the only copy of the codes.
-				if (scanner.record().clears.length) await deliver();
-				throw error;
-			});
-		await deliver();
+		if (options.clear) await scanner.clear();
+	} catch (error) {
+		// What was read before the link went, or before a clear went out, may be the only copy of the codes.
+		const { modules, clears } = scanner.record();
+		if (clears.length || (error.kind === "lost" && modules.length)) await deliver();
+		throw error;
 	} finally {
 		await transport.disconnect();
 	}
+	await deliver();
 };
 
 export const runScan = async (options) => {
