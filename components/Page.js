@@ -1,6 +1,8 @@
+import { useDeferredValue } from "react";
 import { FlatList, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { paletteStyles } from "../context/PaletteContext.js";
+import { Fill } from "./Stack.js";
 
 // On the web, a keyboard can only scroll what it can reach.
 const SCROLLING = { keyboardShouldPersistTaps: "handled", ...(Platform.OS === "web" && { tabIndex: 0 }) };
@@ -28,19 +30,28 @@ export const Page = ({ footer, children }) => (
 );
 
 /** A page that draws only the visible part of a long list. It takes FlatList's props. */
-export const ListPage = ({ footer, ...list }) => (
-	<>
-		<FlatList
-			{...SCROLLING}
-			initialNumToRender={6}
-			maxToRenderPerBatch={4}
-			windowSize={5}
-			contentContainerStyle={useContentStyle(footer)}
-			{...list}
-		/>
-		{footer && <Footer>{footer}</Footer>}
-	</>
-);
+export const ListPage = ({ footer, ...list }) => {
+	const contentStyle = useContentStyle(footer);
+	// The screen answers the tap first, and its list follows while it slides in.
+	const isOpen = useDeferredValue(true, false);
+	return (
+		<>
+			<Fill>
+				{isOpen && (
+					<FlatList
+						{...SCROLLING}
+						initialNumToRender={7}
+						maxToRenderPerBatch={4}
+						windowSize={5}
+						contentContainerStyle={contentStyle}
+						{...list}
+					/>
+				)}
+			</Fill>
+			{footer && <Footer>{footer}</Footer>}
+		</>
+	);
+};
 
 const useStyles = paletteStyles(({ card, border }) =>
 	StyleSheet.create({

@@ -73,7 +73,7 @@ export const CodesTab = ({ session, live, notices, clearing }) => {
 	// The result of a clear stands at the top.
 	const list = useRef(null);
 	useEffect(() => {
-		if (session.clears.length) list.current.scrollToOffset({ offset: 0 });
+		if (session.clears.length) list.current?.scrollToOffset({ offset: 0 });
 	}, [session.clears.length]);
 
 	const renderRow = ({ item: { module, code, startsGroup } }) =>
