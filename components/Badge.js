@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { Icon } from "./Icon.js";
 import { useTint } from "./Panel.js";
-import { Across } from "./Stack.js";
+import { Across } from "./Layout.js";
 import { Words } from "./Words.js";
 
 export const Badge = ({ label, icon, tone = "plain" }) => (

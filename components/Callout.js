@@ -1,6 +1,6 @@
 import { Icon } from "./Icon.js";
 import { Panel } from "./Panel.js";
-import { Across, Fill } from "./Stack.js";
+import { Across, Fill } from "./Layout.js";
 import { Words } from "./Words.js";
 
 const ICONS = {

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { Across } from "./Stack.js";
+import { Across } from "./Layout.js";
 import { Words } from "./Words.js";
 
 /** `[name, value]` pairs, one a line. */

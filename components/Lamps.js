@@ -3,7 +3,7 @@ import { litLamps } from "../diagnostics/summary.js";
 import { lampLabel } from "../diagnostics/wording.js";
 import { Badge } from "./Badge.js";
 import { Icon } from "./Icon.js";
-import { Across } from "./Stack.js";
+import { Across } from "./Layout.js";
 
 /** Each lamp has a shape of its own, so that colour is never the only sign. */
 export const LAMP_LOOKS = {

@@ -6,7 +6,7 @@ import { paletteStyles } from "../context/PaletteContext.js";
 import { ActionButton } from "./ActionButton.js";
 import { Callout } from "./Callout.js";
 import { Sheet } from "./Sheet.js";
-import { ButtonLine } from "./Stack.js";
+import { ButtonLine } from "./Layout.js";
 import { Words } from "./Words.js";
 
 const NOTICE_MS = 3000;

@@ -2,7 +2,7 @@ import { useDeferredValue } from "react";
 import { FlatList, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { paletteStyles } from "../context/PaletteContext.js";
-import { Fill } from "./Stack.js";
+import { Fill } from "./Layout.js";
 
 // On the web, a keyboard can only scroll what it can reach.
 const SCROLLING = { keyboardShouldPersistTaps: "handled", ...(Platform.OS === "web" && { tabIndex: 0 }) };

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { paletteStyles } from "../context/PaletteContext.js";
 import { Icon, IconTile } from "./Icon.js";
 import { Panel } from "./Panel.js";
-import { Fill } from "./Stack.js";
+import { Fill } from "./Layout.js";
 import { Touch } from "./Touch.js";
 import { Words } from "./Words.js";
 

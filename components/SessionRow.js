@@ -8,7 +8,7 @@ import { formatMoment } from "../utils/dates.js";
 import { Badge } from "./Badge.js";
 import { Panel } from "./Panel.js";
 import { Row } from "./Row.js";
-import { Across } from "./Stack.js";
+import { Across } from "./Layout.js";
 
 const TALLIES = [
 	["active", "active", "red"],

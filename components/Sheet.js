@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { paletteStyles } from "../context/PaletteContext.js";
 import { IconButton } from "./ActionButton.js";
 import { Page } from "./Page.js";
-import { Across, Fill } from "./Stack.js";
+import { Across, Fill } from "./Layout.js";
 import { Words } from "./Words.js";
 
 /** A form or question that slides up over the screen, for as long as it is rendered. */

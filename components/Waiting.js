@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { Animated, Platform, StyleSheet, View } from "react-native";
 import { paletteStyles } from "../context/PaletteContext.js";
 import { Panel } from "./Panel.js";
-import { Across, Fill } from "./Stack.js";
+import { Across, Fill } from "./Layout.js";
 import { Words } from "./Words.js";
 
 /** A pulsing row in the shape of what is on its way. */
@@ -46,16 +46,6 @@ export const ProgressBar = ({ label, done }) => {
 			<View style={[styles.bar, { width: `${percent}%` }]} />
 		</View>
 	);
-};
-
-/** The time, renewed every `ms` while `running`. */
-export const useNow = (ms, running = true) => {
-	const [now, setNow] = useState(Date.now);
-	useEffect(() => {
-		const timer = running && setInterval(() => setNow(Date.now()), ms);
-		return () => clearInterval(timer);
-	}, [ms, running]);
-	return now;
 };
 
 const useStyles = paletteStyles(({ tones, primary }) =>

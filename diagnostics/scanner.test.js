@@ -157,6 +157,19 @@ test("three CAN channels at their own rates and J1708 are read together", async 
 	expect(rig.complaints).toEqual([]);
 });
 
+test("a BAM is never answered, even one sent to the app's address, and a stalled RTS is aborted", async () => {
+	const bay = await readBay({ truck: engineOnly({}) });
+	bay.emit("CAN1", "1CECF900#200A0002FFCBFE00", "1CEBF900#0100FF6400010AB3", "1CEBF900#020C0002FFFFFFFF");
+	await bay.wait(500);
+	expect(bay.scanner.record().modules[0].codes).toHaveLength(2);
+	bay.onSent("CAN1", "18EAFFF9#CBFE00", "1CECF900#100A0002FFCBFE00");
+	await bay.run(bay.scanner.readAgain());
+	expect(bay.sent().filter((text) => text.startsWith("1CEC"))).toEqual([
+		"1CEC00F9#110201FFFFCBFE00",
+		"1CEC00F9#FF03FFFFFFCBFE00",
+	]);
+});
+
 test("a J1587 transfer to the app is answered", async () => {
 	const bay = await openBay({
 		truck: { J1708: can(9600, { address: 128, mute: true, values: { pid190: 0 } }) },

@@ -15,7 +15,7 @@ export const SECTION_NAMES = {
 };
 
 const snapshot = (taken, units) =>
-	markup`<h3>Taken at ${formatTime(taken.takenAt)}</h3>${facts(snapshotFacts(taken, units))}`;
+	markup`<h3>Taken at ${formatTime(taken.takenAt)}</h3><div class="values">${facts(snapshotFacts(taken, units))}</div>`;
 
 const component = (module) => {
 	const known = componentFacts(module).filter(([, value]) => value);

@@ -18,6 +18,7 @@ tr, .box { break-inside: avoid; }
 th, td { padding: 6px 8px 6px 0; border-bottom: 1px solid #bbb; text-align: left; vertical-align: top; }
 thead th { font-size: 11px; letter-spacing: 0.6px; text-transform: uppercase; white-space: nowrap; }
 .facts th { width: 34%; color: #444; font-weight: 400; }
+.values .facts th { width: 64%; }
 .codes thead th + th { width: 24%; }
 .codes td + td { font-size: 13px; overflow-wrap: normal; }
 .module th { padding-top: 14px; border-bottom: 1px solid #111; }

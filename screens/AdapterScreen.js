@@ -6,7 +6,7 @@ import { Facts } from "../components/Facts.js";
 import { Page } from "../components/Page.js";
 import { Panel } from "../components/Panel.js";
 import { RowGroup } from "../components/Row.js";
-import { Across } from "../components/Stack.js";
+import { Across } from "../components/Layout.js";
 import { LinkBadge } from "../components/StatusBadges.js";
 import { Waiting } from "../components/Waiting.js";
 import { Words } from "../components/Words.js";

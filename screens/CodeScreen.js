@@ -7,7 +7,7 @@ import { Facts } from "../components/Facts.js";
 import { LAMP_LOOKS } from "../components/Lamps.js";
 import { Page } from "../components/Page.js";
 import { Panel } from "../components/Panel.js";
-import { Across, Fill } from "../components/Stack.js";
+import { Across, Fill } from "../components/Layout.js";
 import { CodeBadge } from "../components/StatusBadges.js";
 import { useAttempt } from "../components/useAttempt.js";
 import { useRepairLink } from "../components/useRepairLink.js";

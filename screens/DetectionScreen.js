@@ -10,7 +10,7 @@ import { LinkTrouble } from "../components/LinkTrouble.js";
 import { Page } from "../components/Page.js";
 import { Panel } from "../components/Panel.js";
 import { RowGroup } from "../components/Row.js";
-import { ButtonLine } from "../components/Stack.js";
+import { ButtonLine } from "../components/Layout.js";
 import { VinCheck } from "../components/VinCheck.js";
 import { Words } from "../components/Words.js";
 import { useConnection, useLink } from "../context/ConnectionContext.js";

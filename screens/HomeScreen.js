@@ -7,7 +7,7 @@ import { EmptyState } from "../components/EmptyState.js";
 import { Page } from "../components/Page.js";
 import { RowGroup } from "../components/Row.js";
 import { SessionRow } from "../components/SessionRow.js";
-import { Across, ButtonLine, Fill } from "../components/Stack.js";
+import { Across, ButtonLine, Fill } from "../components/Layout.js";
 import { LinkBadge } from "../components/StatusBadges.js";
 import { Words } from "../components/Words.js";
 import { useConnection, useLink, useLive } from "../context/ConnectionContext.js";

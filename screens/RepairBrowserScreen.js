@@ -5,7 +5,7 @@ import { Callout } from "../components/Callout.js";
 import { GuardedWebView } from "../components/GuardedWebView.js";
 import { Icon } from "../components/Icon.js";
 import { Footer } from "../components/Page.js";
-import { Across, ButtonLine, Fill } from "../components/Stack.js";
+import { Across, ButtonLine, Fill } from "../components/Layout.js";
 import { ProgressBar } from "../components/Waiting.js";
 import { Words } from "../components/Words.js";
 import { useNotice } from "../context/NoticeContext.js";

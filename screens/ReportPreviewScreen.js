@@ -3,7 +3,7 @@ import { ActionButton } from "../components/ActionButton.js";
 import { Callout } from "../components/Callout.js";
 import { Footer, Page } from "../components/Page.js";
 import { ReportView } from "../components/ReportView";
-import { ButtonLine } from "../components/Stack.js";
+import { ButtonLine } from "../components/Layout.js";
 import { useAttempt } from "../components/useAttempt.js";
 import { useRepairLink } from "../components/useRepairLink.js";
 import { Waiting } from "../components/Waiting.js";

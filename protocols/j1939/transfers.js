@@ -24,8 +24,8 @@ const isLate = ({ destination, heardAt }, now) =>
 export const createTransfers = ({ onMessage, onBroken, onReply, ownAddress }) => {
 	const open = new Map();
 
-	const reply = ({ source, destination, pgn }, head) => {
-		if (destination !== ownAddress()) return;
+	const reply = ({ source, destination, pgn, isBam }, head) => {
+		if (isBam || destination !== ownAddress()) return;
 		const data = [...head, ...littleEndian(pgn, 3)];
 		onReply(
 			buildFrame({ pgn: PGN.transferControl, priority: 7, source: destination, destination: source, data }),
@@ -60,6 +60,7 @@ export const createTransfers = ({ onMessage, onBroken, onReply, ownAddress }) =>
 			destination,
 			size,
 			packets,
+			isBam: data[0] === CONTROL.bam,
 			blockSize: Math.min(data[4] || 255, MOST_PACKETS_PER_CTS),
 			blockEnd: packets,
 			received: 0,
@@ -68,7 +69,7 @@ export const createTransfers = ({ onMessage, onBroken, onReply, ownAddress }) =>
 			heardAt: now,
 		};
 		open.set(keyOf(source, destination), transfer);
-		if (data[0] === CONTROL.rts) allowNextBlock(transfer);
+		if (!transfer.isBam) allowNextBlock(transfer);
 	};
 
 	const takeControl = (source, destination, data, now) => {

@@ -1,5 +1,6 @@
 import { Callout } from "../../components/Callout.js";
-import { ProgressBar, useNow } from "../../components/Waiting.js";
+import { useNow } from "../../components/useNow.js";
+import { ProgressBar } from "../../components/Waiting.js";
 import { Words } from "../../components/Words.js";
 import { REREAD_MS } from "../../diagnostics/clear.js";
 import { clearSentences } from "../../diagnostics/wording.js";

@@ -4,7 +4,7 @@ import { codeLabel, failureMode } from "../../catalog/names.js";
 import { Icon } from "../../components/Icon.js";
 import { LampIcons } from "../../components/Lamps.js";
 import { Panel } from "../../components/Panel.js";
-import { Across, Fill } from "../../components/Stack.js";
+import { Across, Fill } from "../../components/Layout.js";
 import { CodeBadge } from "../../components/StatusBadges.js";
 import { Touch } from "../../components/Touch.js";
 import { Words } from "../../components/Words.js";

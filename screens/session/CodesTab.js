@@ -6,7 +6,7 @@ import { ActionButton } from "../../components/ActionButton.js";
 import { Callout } from "../../components/Callout.js";
 import { LampBadges } from "../../components/Lamps.js";
 import { ListPage } from "../../components/Page.js";
-import { Across, ButtonLine } from "../../components/Stack.js";
+import { Across, ButtonLine } from "../../components/Layout.js";
 import { Words } from "../../components/Words.js";
 import { useNotice } from "../../context/NoticeContext.js";
 import { codesWith, groupModules } from "../../diagnostics/summary.js";

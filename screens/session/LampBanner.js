@@ -2,7 +2,7 @@ import { Callout } from "../../components/Callout.js";
 import { Icon } from "../../components/Icon.js";
 import { LAMP_LOOKS } from "../../components/Lamps.js";
 import { Panel } from "../../components/Panel.js";
-import { Across, Fill } from "../../components/Stack.js";
+import { Across, Fill } from "../../components/Layout.js";
 import { Waiting } from "../../components/Waiting.js";
 import { Words } from "../../components/Words.js";
 import { codesWith } from "../../diagnostics/summary.js";

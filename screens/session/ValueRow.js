@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { IconButton } from "../../components/ActionButton.js";
 import { Badge } from "../../components/Badge.js";
 import { Panel } from "../../components/Panel.js";
-import { Across, Fill } from "../../components/Stack.js";
+import { Across, Fill } from "../../components/Layout.js";
 import { Words } from "../../components/Words.js";
 
 /** One live value. Its props are plain values, so it is drawn again only when it changes. */

@@ -6,7 +6,7 @@ import { ENGINE_FAMILIES } from "../../catalog/brands.js";
 import { ActionButton } from "../../components/ActionButton.js";
 import { Field, Picker } from "../../components/Field.js";
 import { Sheet } from "../../components/Sheet.js";
-import { ButtonLine } from "../../components/Stack.js";
+import { ButtonLine } from "../../components/Layout.js";
 import { Words } from "../../components/Words.js";
 import { selectSettings } from "../../store/settings.js";
 import { vehicleSaved } from "../../store/vehicles.js";
