@@ -125,7 +125,9 @@ export const startElm = async (pipe, clock, { onFrame, onGap, onOverrun, onReset
 
 	await setUp();
 	// These touch no bus, and show up a clone at once.
-	await apply(TRIAL_SETTINGS);
+	await apply(TRIAL_SETTINGS).catch((error) => {
+		throw error.kind === "lost" ? cannotDoJ1939("it stops answering when it is set up for it") : error;
+	});
 	await run(["ATCP18"]);
 	return {
 		firmware,

@@ -157,6 +157,11 @@ test.each([
 		real(GATT.obdlink, { CAN1: "elm" }, "fast", { unknown: /^ATCP/ }),
 		"cannot do J1939",
 	],
+	[
+		"a clone that hangs",
+		real(GATT.obdlink, { CAN1: "elm" }, "fast", { hangsOn: "ATTPB" }),
+		"cannot do J1939",
+	],
 	["a printer with the same service", real(GATT.obdlink, { CAN1: "printer" }), "not a truck adapter"],
 	["a device with no serial service", real(GATT.headphones, {}), "not a truck adapter"],
 ])("%s is turned away with the reason", async (_name, makeConnector, message) => {

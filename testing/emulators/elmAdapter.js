@@ -9,7 +9,7 @@ const BANNER = "ELM327 v1.4b";
  * An ELM327, or an STN if `stn` is set, with its quirks: half duplex, any character interrupts and is lost, a lone CR
  * repeats the last command, and BUFFER FULL. `unknown` matches the commands that a clone lacks.
  */
-export const elmAdapter = ({ wire, out, clock }, { stn, unknown = /^$/ } = {}) => {
+export const elmAdapter = ({ wire, out, clock }, { stn, unknown = /^$/, hangsOn } = {}) => {
 	const factory = {
 		echo: true,
 		headers: false,
@@ -98,6 +98,7 @@ export const elmAdapter = ({ wire, out, clock }, { stn, unknown = /^$/ } = {}) =
 	const obey = (typed) => {
 		if (!typed) wire.complain("a lone CR repeated the last command");
 		last = typed || last;
+		if (last === hangsOn) return;
 		const [pattern, run] =
 			[...COMMANDS, ...(stn ? STN_COMMANDS : [])].find(([each]) => each.test(last)) ?? [];
 		if (run && !unknown.test(last)) run(pattern.exec(last));
