@@ -1,3 +1,5 @@
+import { hexBytes, hexNumber } from "../utils/hex.js";
+
 /**
  * @typedef {"CAN1" | "CAN2" | "CAN3" | "J1708"} ChannelName
  * @typedef {{ id?: number, data: number[] }} Frame a 29-bit CAN frame, or a J1708 message from its MID on, without
@@ -9,8 +11,15 @@
 export const CAN_CHANNELS = ["CAN1", "CAN2", "CAN3"];
 export const CHANNELS = [...CAN_CHANNELS, "J1708"];
 
-export const LARGEST_ID = 0x1fffffff;
+const LARGEST_ID = 0x1fffffff;
 
 export const PASS_ALL = { id: 0, mask: 0 };
 
 export const passes = (filter, id) => ((id ^ filter.id) & filter.mask) === 0;
+
+/** The CAN frame that a text spells in hex, with 8 digits of id at `idAt` and up to 8 bytes from `dataAt`, or null. */
+export const hexFrame = (text, idAt, dataAt, end) => {
+	const id = hexNumber(text, idAt, idAt + 8);
+	const data = end - dataAt <= 16 && hexBytes(text, dataAt, end);
+	return data && id >= 0 && id <= LARGEST_ID ? { id, data } : null;
+};

@@ -1,6 +1,5 @@
 import { within } from "../utils/clock.js";
-import { hexBytes, hexNumber } from "../utils/hex.js";
-import { LARGEST_ID } from "./channels.js";
+import { hexFrame } from "./channels.js";
 import { splitLines } from "./lines.js";
 import { stoppedAnswering } from "./problems.js";
 
@@ -16,9 +15,7 @@ export class ChipReset extends Error {
 /** A monitored line, 8 hex digits and 0 to 8 bytes, as a frame. Null for anything else. */
 const readElmFrame = (line) => {
 	const digits = line.includes(" ") ? line.replaceAll(" ", "") : line;
-	const id = hexNumber(digits, 0, 8);
-	const data = digits.length <= 24 && hexBytes(digits, 8);
-	return data && id >= 0 && id <= LARGEST_ID ? { id, data } : null;
+	return hexFrame(digits, 0, 8, digits.length);
 };
 
 /**

@@ -1,7 +1,7 @@
 import pLimit from "p-limit";
 import { every, sleep, waitUntil } from "../utils/clock.js";
-import { bytesToHex, hexBytes, hexNumber, toHex } from "../utils/hex.js";
-import { LARGEST_ID } from "./channels.js";
+import { bytesToHex, toHex } from "../utils/hex.js";
+import { hexFrame } from "./channels.js";
 import { splitLines } from "./lines.js";
 import { cannotDoJ1939, stoppedAnswering } from "./problems.js";
 
@@ -23,9 +23,7 @@ export const isVersionLine = (line) => /^V[0-9A-F]{4}/i.test(line);
 export const readSlcanFrame = (line) => {
 	const length = line.charCodeAt(9) - 48;
 	if (line[0] !== "T" || length > 8 || line.length !== 10 + 2 * length) return null;
-	const id = hexNumber(line, 1, 9);
-	const data = hexBytes(line, 10);
-	return data && id >= 0 && id <= LARGEST_ID ? { id, data } : null;
+	return hexFrame(line, 1, 10, line.length);
 };
 
 const setUpCommands = ({ bitRate, filter }) => [

@@ -7,15 +7,7 @@ import { Words } from "./Words.js";
 
 const INK = { primary: "onPrimary", secondary: "text", danger: "red" };
 
-export const ActionButton = ({
-	label,
-	icon,
-	look = "primary",
-	busy = false,
-	disabled = false,
-	onPress,
-	style,
-}) => {
+export const ActionButton = ({ label, icon, look = "primary", busy = false, disabled = false, onPress }) => {
 	const styles = useStyles();
 	const { secondary, onPrimary } = usePalette();
 	const [scale] = useState(() => new Animated.Value(1));
@@ -23,7 +15,7 @@ export const ActionButton = ({
 		Animated.spring(scale, { toValue, useNativeDriver: Platform.OS !== "web" }).start();
 	const ink = disabled ? "plain" : INK[look];
 	return (
-		<Animated.View style={[{ transform: [{ scale }] }, style]}>
+		<Animated.View style={{ transform: [{ scale }] }}>
 			<Touch
 				aria-label={label}
 				aria-busy={busy}

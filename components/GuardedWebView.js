@@ -1,5 +1,5 @@
 import { WebView } from "react-native-webview";
-import { DOWNLOAD_BLOCKED, isBlankPage, whyBlocked } from "../repair/linkGuard.js";
+import { DOWNLOAD_BLOCKED, isBlankPage, routeLink, whyBlocked } from "../repair/linkGuard.js";
 
 /**
  * A WebView in which only https loads, from which nothing leaves to another app, and which keeps nothing.
@@ -15,7 +15,7 @@ export const GuardedWebView = ({
 	onLoadStart,
 	...props
 }) => {
-	const divert = (url) => (whyBlocked(url) ? onBlocked(whyBlocked(url)) : onLink(url));
+	const divert = (url) => routeLink(url, { onLink, onBlocked });
 
 	const mayLoad = ({ url, isTopFrame, navigationType }) => {
 		if (isBlankPage(url)) return true;

@@ -1,4 +1,4 @@
-import { whyBlocked } from "../repair/linkGuard.js";
+import { routeLink } from "../repair/linkGuard.js";
 
 const STYLE = { flex: 1, border: 0, backgroundColor: "white" };
 
@@ -8,8 +8,7 @@ export const ReportView = ({ html, onLink, onBlocked }) => {
 			const url = event.target.closest("a")?.href;
 			if (!url) return;
 			event.preventDefault();
-			if (whyBlocked(url)) onBlocked(whyBlocked(url));
-			else onLink(url);
+			routeLink(url, { onLink, onBlocked });
 		});
 	return (
 		<iframe

@@ -10,22 +10,15 @@ import { Panel } from "./Panel.js";
 import { Row } from "./Row.js";
 import { Across } from "./Layout.js";
 
-const TALLIES = [
-	["active", "active", "red"],
-	["previous", "previous", "plain"],
-	["cleared", "cleared", "green"],
-];
+const TONES = { active: "red", previous: "plain", cleared: "green" };
 
 const findings = ({ state, modules }) => {
 	if (state === "failed") return [{ label: "Failed: no network found", tone: "amber" }];
 	const { faulted, unanswered } = groupModules(modules);
-	const tallies = TALLIES.map(([status, word, tone]) => ({
-		count: codesWith(modules, status).length,
-		word,
-		tone,
-	}))
-		.filter(({ count }) => count)
-		.map(({ count, word, tone }) => ({ label: `${count} ${word}`, tone }));
+	const tallies = Object.entries(TONES).flatMap(([status, tone]) => {
+		const count = codesWith(modules, status).length;
+		return count ? [{ label: `${count} ${status}`, tone }] : [];
+	});
 	if (tallies.length || !modules.length) return tallies;
 	if (faulted.length) return [{ label: "Lamp on", tone: "amber" }];
 	return [

@@ -27,7 +27,7 @@ const readAfresh = async (talker, attempts, onPhase) => {
 	await talker.rest();
 	for (const afterMs of [FRESH_AFTER_MS, LAST_READ_MS]) {
 		await pause(erasedAt + afterMs - clock.now());
-		await talker.readCodes(clock.now());
+		await talker.readCodes();
 	}
 	await pause(erasedAt + REREAD_MS - clock.now());
 };
@@ -62,7 +62,6 @@ const clearChannel = async (talker, attempts, onPhase) => {
  * judge by fresh lists, even if the link drops part-way. The clear is kept in `clears`.
  */
 const guardedClear = async ({ talkers, clears, clock, save, onPhase }, { title, targets, erase }) => {
-	onPhase("checking");
 	await checkStandstill(talkers);
 
 	const startedAt = clock.now();

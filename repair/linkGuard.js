@@ -15,3 +15,9 @@ export const isBlankPage = (url) => /^about:(blank|srcdoc)(#|$)/.test(url);
 
 /** The host to show, without any "name@" that a link could put before it to mislead. */
 export const siteOf = (url) => new URL(url).host;
+
+/** Hands an address to `onLink`, or to `onBlocked` the reason why it may not load. */
+export const routeLink = (url, { onLink, onBlocked }) => {
+	const reason = whyBlocked(url);
+	return reason ? onBlocked(reason) : onLink(url);
+};

@@ -1,13 +1,5 @@
 import { CARRIERS } from "../catalog/parameters.js";
-import {
-	buildFrame,
-	destinationOf,
-	EVERYONE,
-	PGN,
-	pgnAt,
-	pgnOf,
-	sourceOf,
-} from "../protocols/j1939/frames.js";
+import { destinationOf, EVERYONE, PGN, pgnAt, pgnOf, sourceOf } from "../protocols/j1939/frames.js";
 import { littleEndian } from "../utils/hex.js";
 import { createJ1939Sender } from "./j1939Sender.js";
 import { createFaultMemory, encodeValues, textBytes } from "./moduleState.js";
@@ -92,7 +84,7 @@ export const startJ1939Module = (script, bus) => {
 					memory,
 					after: bus.after,
 					acknowledge: (verdict) => acknowledge(verdict, pgn, from),
-					reply: (bytes) => bus.emit(buildFrame({ pgn, source: address, destination: from, data: bytes })),
+					reply: (bytes) => sender.send(pgn, bytes, from),
 				}),
 			);
 	};

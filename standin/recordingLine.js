@@ -1,8 +1,8 @@
-import { LARGEST_ID } from "../adapters/channels.js";
-import { hexBytes, hexNumber } from "../utils/hex.js";
+import { hexFrame } from "../adapters/channels.js";
+import { hexBytes } from "../utils/hex.js";
 
-// The fields of a `candump -l` line. They are read in place, by position, since cutting out substrings took more
-// time than all the decoding after it.
+// The fields of a `candump -l` line. They are read in place, by position, since cutting out substrings costs more
+// than all the decoding after it.
 
 const [SPACE, POINT, ZERO, BYTE_ORDER_MARK] = [..." .0\ufeff"].map((character) => character.charCodeAt(0));
 
@@ -40,11 +40,8 @@ export const readMilliseconds = (text, start, end) => {
 	return (digits / (divisor || 1)) * 1000;
 };
 
-export const readCanFrame = (text, start, end) => {
-	const id = hexNumber(text, start, start + 8);
-	const data = text[start + 8] === "#" && end - start <= 25 && hexBytes(text, start + 9, end);
-	return data && id >= 0 && id <= LARGEST_ID ? { id, data } : null;
-};
+export const readCanFrame = (text, start, end) =>
+	text[start + 8] === "#" ? hexFrame(text, start, start + 9, end) : null;
 
 export const readJ1708Frame = (text, start, end) => {
 	const data = hexBytes(text, start, end);

@@ -14,7 +14,6 @@ const DEMO_RESET_VALUES = {
 };
 
 const zero = (values, ids) => ids.filter((id) => id in values).forEach((id) => (values[id] = 0));
-const frame = (...bytes) => [...bytes, ...Array(8 - bytes.length).fill(0xff)];
 
 /** How a stand-in engine takes service messages. Its `manner` is "obey" or "refuse". */
 export const obeyServiceMessage = (pgn, data, { manner, values, memory, after, acknowledge, reply }) => {
@@ -27,12 +26,12 @@ export const obeyServiceMessage = (pgn, data, { manner, values, memory, after, a
 		if (forced && obeys && !values.spn3703) after(REGEN_START_MS, () => (values.spn3700 = 1));
 	} else if (pgn === UDS && data[1] === 0x14) {
 		if (obeys) ["active", "stored"].forEach(memory.erase);
-		reply(obeys ? frame(0x01, 0x54) : frame(0x03, 0x7f, 0x14, 0x22));
+		reply(obeys ? [0x01, 0x54] : [0x03, 0x7f, 0x14, 0x22]);
 	} else if (pgn === DEMO_RESET && obeys) {
 		const [step, reset] = data;
 		after(step === 1 ? 0 : DEMO_WORK_MS, () => {
 			if (step === 2) zero(values, DEMO_RESET_VALUES[reset]);
-			reply(frame(0x80 + step, reset));
+			reply([0x80 + step, reset]);
 		});
 	}
 };

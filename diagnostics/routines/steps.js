@@ -15,7 +15,7 @@ const checkParked = async (_step, { talkers, note }) => {
 
 const readCodes = async (_step, { talkers, engine, clock, note }) => {
 	const since = clock.now();
-	await Promise.all(talkers.map((talker) => talker.channel.job(() => talker.readCodes(since))));
+	await Promise.all(talkers.map((talker) => talker.channel.job(() => talker.readCodes())));
 	if (engine.wholeListAt.active < since) throw new Problem("timeout", "The engine did not send its codes.");
 	const active = [...engine.codes.values()].filter(({ listed }) => listed.active).map(({ id }) => id);
 	note({ text: `Active in the engine: ${active.join(", ") || "none"}` });

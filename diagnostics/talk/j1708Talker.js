@@ -36,7 +36,7 @@ export const createJ1708Talker = (channel) => {
 
 	// A partial broadcast looks just like an answer. So a module's list counts as whole only once it has answered two
 	// requests in a row, and all that it sent in the meantime is taken together.
-	const readCodes = async (_since, only) => {
+	const readCodes = async (only) => {
 		const since = clock.now();
 		const modules = () => only ?? bus.modules;
 		const streaks = new Map();
@@ -69,14 +69,14 @@ export const createJ1708Talker = (channel) => {
 		rest,
 		readCodes,
 		readAll: async (since, only) => {
-			await readCodes(since, only);
+			await readCodes(only);
 			const known = bus.modules.length;
 			for (const pid of [PID.component, PID.software, PID.vin]) {
 				if (!only) await ask(pid, null);
 				const owing = (only ?? bus.modules).filter((module) => !answeredSince(module, pid, since));
 				if (pid !== PID.vin || !bus.modules.some(({ vin }) => vin)) await ask(pid, owing);
 			}
-			if (!only) await readCodes(since, bus.modules.slice(known));
+			if (!only) await readCodes(bus.modules.slice(known));
 		},
 		erase: async (_lists, modules) => {
 			const since = clock.now();

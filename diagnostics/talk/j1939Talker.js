@@ -17,7 +17,7 @@ const MOST_BUSY_TRIES = 5;
  * @property {Record<"active" | "previous", number>} clearKeys under which a module's verdict on a clear is kept
  * @property {boolean} clearsEveryoneAtOnce
  * @property {(since: number, only?: object[]) => Promise<void>} readAll codes and identities
- * @property {(since: number) => Promise<void>} readCodes
+ * @property {() => Promise<void>} readCodes afresh
  * @property {(lists: string[], modules: ?object[]) => Promise<void>} erase null means all modules
  * @property {(carrier: number, passAll?: boolean) => Promise<void>} requestValue
  * @property {() => Promise<void>} rest returns to the filter for noticing codes
@@ -45,7 +45,7 @@ export const createJ1939Talker = (channel) => {
 		clearsEveryoneAtOnce: true,
 		readAll: (since, only) =>
 			readJ1939(channel, requests, { pgns: [...CODE_PGNS, ...IDENTITY_PGNS], since, only, census: true }),
-		readCodes: (since) => readJ1939(channel, requests, { pgns: CODE_PGNS, since }),
+		readCodes: () => readJ1939(channel, requests, { pgns: CODE_PGNS, since: clock.now() }),
 		erase: async (lists, modules) => {
 			for (const list of lists) await eraseList(CLEAR_PGNS[list], modules);
 		},
