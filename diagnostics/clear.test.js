@@ -190,3 +190,14 @@ test("a J1708 module that ignores requests and broadcasts its codes in turn is n
 		codes: Array(6).fill({ status: "active", returned: false }),
 	});
 });
+
+test("a J1708 code listed as both active and inactive has not returned from a clear that was ignored", async () => {
+	const code = { pid: 100, fmi: 1 };
+	const engine = { address: 128, active: [code], stored: [code], clears: { active: "ignore" } };
+	const bay = await readBay({ truck: { J1708: can(9600, engine) } });
+	await bay.run(bay.scanner.clear());
+	expect(bay.scanner.record().modules[0]).toMatchObject({
+		clear: "unconfirmed",
+		codes: [{ status: "active", returned: false }],
+	});
+});

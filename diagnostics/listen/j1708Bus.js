@@ -10,14 +10,13 @@ import {
 	SECOND_PAGE,
 	TOOL_MIDS,
 } from "../../protocols/j1708/messages.js";
-import { closeList, createModule, keepValue, listCodes, unlist } from "./knowledge.js";
+import { closeList, createModule, keepValue, listCodes, stopCodes, unlist } from "./knowledge.js";
 
 // A broadcast may hold only part of the list, so a code that is merely missing from it has not stopped.
 const takeFaults = (module, data, at) => {
 	const { active, inactive, whole } = readFaultRecords(data);
 	if (!whole) module.brokenAt.set(PID.faults, at);
-	for (const entry of listCodes(module, "previous", inactive, at)) unlist(entry, "active", at);
-	// Listed again now that they have stopped, so that their counts are taken.
+	stopCodes(module, inactive, active, at);
 	listCodes(module, "previous", inactive, at);
 	for (const entry of listCodes(module, "active", active, at)) unlist(entry, "previous", at);
 	if (inactive.length) module.read.previous = "answered";

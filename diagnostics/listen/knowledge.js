@@ -78,6 +78,13 @@ export const unlist = (entry, list, at) => {
 	entry.listed[list] = false;
 };
 
+/** Ends the activity of those known codes that are in `stopped`, unless they are also in `active`. */
+export const stopCodes = (module, stopped, active, at) => {
+	const stillActive = new Set(active.map(idOf));
+	for (const id of stopped.map(idOf))
+		if (module.codes.has(id) && !stillActive.has(id)) unlist(module.codes.get(id), "active", at);
+};
+
 /** Takes a list that began at `at` as complete: each code for which `isListed` fails has left it. */
 export const closeList = (module, list, isListed, at) => {
 	for (const entry of module.codes.values()) if (!isListed(entry)) unlist(entry, list, at);
